@@ -1,0 +1,26 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const nodeProject = {
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/{src,dev,test,plugins}/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/native/'],
+  transformIgnorePatterns: ['/node_modules/(?!(expo/virtual|@noble)/)'],
+};
+
+const phoneProjects = ['ios', 'android'].map((platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/native/**/*.test.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['<rootDir>/test/setup.js'],
+  // renderRouter enables fake timers, and JSZip schedules its work with setImmediate.
+  fakeTimers: { doNotFake: ['setImmediate', 'nextTick'] },
+  // lucide-react-native resolves to .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+  ),
+}));
+
+module.exports = { testTimeout: 60_000, projects: [nodeProject, ...phoneProjects] };

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'build/e2e-results',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  reporter: 'list',
+  use: { launchOptions, viewport: { width: 390, height: 844 }, locale: 'en-GB' },
+});

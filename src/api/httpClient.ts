@@ -1,0 +1,11 @@
+import axios, { type AxiosInstance } from 'axios';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export function createHttpClient(serverUrl: string): AxiosInstance {
+  return axios.create({
+    baseURL: serverUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+}
