@@ -66,6 +66,7 @@ export default function createConfig(): ExpoConfig {
         backgroundColor: PRIMARY_COLOR,
       },
       allowBackup: false,
+      permissions: ['com.android.vending.BILLING'],
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [

@@ -1,0 +1,5 @@
+import { getStringAsync } from 'expo-clipboard';
+
+import type { Clipboard } from '../platform/device';
+
+export const clipboard: Clipboard = { getText: () => getStringAsync() };
