@@ -5,7 +5,7 @@ const nodeProject = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,dev,test,plugins}/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/native/'],
-  transformIgnorePatterns: ['/node_modules/(?!(expo/virtual|@noble)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(expo/virtual|@noble|node-pg-migrate)/)'],
 };
 
 const phoneProjects = ['ios', 'android'].map((platform) => ({
