@@ -15,8 +15,11 @@ import {
   METHOD_STORE,
 } from './zipRecords';
 
-/** jszip blocks the JS thread while it loads an entry, so larger STORE entries are sliced. */
-const MAX_LOADED_STORE_SIZE_BYTES = 512 * 1024;
+/**
+ * jszip blocks the JS thread while it loads and checks an entry. Above this size a STORE entry is
+ * sliced instead, and no CRC-32 is checked: the GCM tag has already excluded damage to the file.
+ */
+const MAX_CHECKED_SIZE_BYTES = 512 * 1024;
 const SINGLE_ENTRY_PATH = 'entry';
 
 /** `internalStream` is in jszip's documented API but not in its type declarations. */
@@ -52,10 +55,12 @@ function createSingleEntryZip(entry: DirectoryEntry, data: Uint8Array): Uint8Arr
   ]);
 }
 
-async function* decodeEntry(entry: DirectoryEntry, data: Uint8Array): AsyncGenerator<Uint8Array> {
-  // For a DEFLATE entry, checkCRC32 would inflate without a limit.
-  const checkCRC32 = entry.method === METHOD_STORE;
-  const zip = await JSZip.loadAsync(createSingleEntryZip(entry, data), { checkCRC32 });
+/** Stops as soon as the output exceeds `entry.sizeBytes`. */
+async function* inflateEntry(
+  entry: DirectoryEntry,
+  entryZip: Uint8Array,
+): AsyncGenerator<Uint8Array> {
+  const zip = await JSZip.loadAsync(entryZip);
   const stream = (zip.file(SINGLE_ENTRY_PATH) as StreamableZipObject).internalStream('uint8array');
   const { pushEvent, takeEvent } = createEventQueue<OutputEvent>(() => stream.resume());
   subscribeToOutput(stream, (event) => {
@@ -72,7 +77,7 @@ async function* decodeEntry(entry: DirectoryEntry, data: Uint8Array): AsyncGener
     await yieldIfDue();
   }
   if (sizeBytes !== entry.sizeBytes) {
-    throw new Error(`Expected ${entry.sizeBytes} decoded bytes: actual=${sizeBytes}`);
+    throw new Error(`Expected ${entry.sizeBytes} inflated bytes: actual=${sizeBytes}`);
   }
 }
 
@@ -82,13 +87,19 @@ export async function* readEntryChunks(
   entry: DirectoryEntry,
 ): AsyncGenerator<Uint8Array> {
   const dataOffset = findDataOffset(zip, entry);
-  if (entry.method === METHOD_STORE && entry.sizeBytes > MAX_LOADED_STORE_SIZE_BYTES) {
+  const isStored = entry.method === METHOD_STORE;
+  const isLarge = entry.sizeBytes > MAX_CHECKED_SIZE_BYTES;
+  if (isStored && isLarge) {
     yield* readRangeChunks(zip, dataOffset, dataOffset + entry.sizeBytes);
     return;
   }
   const data = zip.readRange(dataOffset, entry.compressedSizeBytes);
+  const entryZip = createSingleEntryZip(entry, data);
   try {
-    yield* decodeEntry(entry, data);
+    if (isStored) yield data;
+    else yield* inflateEntry(entry, entryZip);
+    // This runs last because checkCRC32 inflates without a limit.
+    if (!isLarge) await JSZip.loadAsync(entryZip, { checkCRC32: true });
   } catch (error) {
     throw createContentError(`Cannot decode the ZIP entry: path=${entry.path}`, { cause: error });
   }
