@@ -4,7 +4,7 @@ import { formatShortKitId, getBuildDate, getKitFileName, type KitIdentity } from
 import { escapeHtml, LOGO_SVG, renderKeyBlock, renderPrintPage, renderQrSvg } from './printLayout';
 
 /** A longer vault name is set smaller, so that 40 full-width characters fit. */
-const MAX_LARGE_NAME_LENGTH = 24;
+const MAX_LARGE_NAME_LENGTH = 20;
 
 const CARD_CSS = `
 header { display: flex; align-items: center; }
@@ -14,17 +14,18 @@ h1 { font-size: 1.8em; line-height: 1.2; }
 .build { font-size: 1.1em; line-height: 1.55; text-align: right; }
 .panel { margin-top: 1.3em; padding: 1.3em 0 1.1em; border: 0.2em solid; border-radius: 1.3em; }
 .vault-name, .typed-key { padding: 0 1.7em; }
-.vault-name h2 { max-height: 3.75em; overflow: hidden; font-size: 2.3em; line-height: 1.25; }
-.vault-name .long { font-size: 1.6em; }
+.vault-name h2 { max-height: 2.5em; overflow: hidden; font-size: 2.3em; line-height: 1.25; }
+.vault-name .long { max-height: 3.75em; font-size: 1.5em; }
 .scan { display: flex; align-items: center; padding: 0 1.7em 0 0.25em; }
 .steps { margin-left: 0.7em; font-size: 1.25em; line-height: 1.65; }
 .steps h3 { margin-bottom: 0.5em; font-size: 1.25em; line-height: 1.3; }
 .steps ol { list-style-position: inside; }
 .field { margin-top: 1.2em; }
 .file-name { font-size: 1.35em; }
-.writing-line { height: 2.6em; border-bottom: 0.08em solid; }
-.warning { margin-top: 1em; font-size: 1.2em; }
+.writing-line { height: 2.4em; border-bottom: 0.08em solid; }
+.warning { margin-top: 1em; font-size: 1.1em; }
 footer { margin-top: 1.3em; padding-top: 1em; border-top: 0.08em solid; }
+.term { white-space: nowrap; }
 footer .mono { margin-top: 0.5em; font-size: 0.95em; }
 `;
 
@@ -77,9 +78,9 @@ export function renderCardHtml(identity: KitIdentity, key: Uint8Array): string {
   <h2 class="label">If the app no longer exists</h2>
   <p>
     Show this to any programmer. The file is the 8 bytes AFTERME1, a JSON header ending at the first
-    “}”, AES-256-GCM ciphertext, and a 16-byte tag. The key is the hexadecimal number above, the IV
-    is the header’s ivB64, and the header’s bytes are the additional authenticated data. The result
-    is an ordinary ZIP file.
+    “}”, <span class="term">AES-256-GCM</span> ciphertext, and a 16-byte tag. The key is the
+    hexadecimal number above, the IV is the header’s ivB64, and the header’s bytes are the
+    additional authenticated data. The result is an ordinary ZIP file.
   </p>
   <p class="mono">Kit ID ${escapeHtml(kitId)}</p>
 </footer>`;

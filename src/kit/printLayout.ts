@@ -18,7 +18,7 @@ html { -webkit-text-size-adjust: none; text-size-adjust: none; }
 body { background: #fff; color: #000; }
 .paper { container-type: inline-size; max-width: 8.5in; margin: 0 auto; }
 .sheet {
-  padding: 3.8em;
+  padding: 3.8em 3.8em 0;
   font-family: -apple-system, 'Helvetica Neue', Roboto, Arial, sans-serif;
   font-size: 13.8px;
   font-size: 1.75cqw;
@@ -29,7 +29,7 @@ body { background: #fff; color: #000; }
 .label { font-size: 1em; font-weight: 700; letter-spacing: 0.04em; text-transform: uppercase; }
 .mono { font-family: Menlo, 'DejaVu Sans Mono', monospace; }
 .key { font-size: 1.8em; line-height: 1.55; white-space: nowrap; }
-.qr-code { display: block; flex: none; width: 22.5em; height: 22.5em; }
+.qr-code { display: block; flex: none; width: 21.5em; height: 21.5em; }
 .logo { display: block; flex: none; width: 3.8em; height: 3.8em; }
 `;
 
@@ -43,7 +43,7 @@ export function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Returns a vector QR code at error correction level Q. It prints 83 mm wide with its quiet zone. */
+/** Returns a vector QR code at error correction level Q. It prints 79 mm wide with its quiet zone. */
 export function renderQrSvg(text: string): string {
   const { modules } = createQrCode(text, { errorCorrectionLevel: 'Q' });
   // One path, because separate shapes print with hairline gaps between them.
