@@ -19,7 +19,7 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   // lucide-react-native resolves to .mjs files, which the preset does not transform.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(lucide-react-native|@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(lucide-react-native|@notifee|@shopify/flash-list|'),
   ),
 }));
 
