@@ -1,7 +1,7 @@
 import type { ViewerStatus } from '../src/components/viewer/protocol';
 import type { FileSource } from './FileSource';
 import { PageView } from './PageView';
-import { content, getCurrentPageLine, scroller, scrollToPage } from './viewport';
+import { content, getCurrentPageLine, getVisibleRegion, scroller, scrollToPage } from './viewport';
 
 /** Pages rendered on each side of the visible ones. */
 const PRELOADED_PAGE_COUNT = 1;
@@ -24,7 +24,8 @@ export class PageList {
 
   getCurrentPage(): PageView | undefined {
     if (this.selection?.scrollTop !== scroller.scrollTop) this.selection = undefined;
-    return this.selection?.page ?? this.pages[this.findPageIndex(getCurrentPageLine())];
+    if (this.selection && getVisibleRegion(this.selection.page.element)) return this.selection.page;
+    return this.pages[this.findPageIndex(getCurrentPageLine())];
   }
 
   getStatus(): ViewerStatus | undefined {

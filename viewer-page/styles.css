@@ -22,6 +22,8 @@ body {
 #content {
   display: flow-root;
   width: calc(100% * var(--zoom, 1));
+  /* Lets the last page scroll clear of the app's page counter. */
+  padding-bottom: calc(14vw * var(--zoom, 1));
   transform-origin: 0 0;
 }
 
@@ -39,6 +41,7 @@ body {
 /* Fills the view, so that the app's notice covers no other page. */
 .page.unavailable {
   height: calc((100vh - 7vw) * var(--zoom, 1));
+  background: none;
 }
 
 .page canvas {

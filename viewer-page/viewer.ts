@@ -5,7 +5,7 @@ import { addDoubleTapListeners, addPinchListeners } from './gestures';
 import { connectToHost, sendMessage } from './host';
 import { PageList } from './PageList';
 import { RenderQueue } from './RenderQueue';
-import { scroller } from './viewport';
+import { addResizeListener, scroller } from './viewport';
 
 /** iOS 16 has no `scrollend` event. */
 const SCROLL_END_DELAY_MS = 100;
@@ -46,7 +46,7 @@ function openDocument(fileList: FileMetadata[], decoders: DecodersByMimeType): O
     clearTimeout(scrollEndTimer);
     scrollEndTimer = window.setTimeout(() => setScrolling(false), SCROLL_END_DELAY_MS);
   });
-  window.addEventListener('resize', updateView);
+  addResizeListener(updateView);
   addPinchListeners(updateView);
   addDoubleTapListeners(updateView);
   updateView();

@@ -83,5 +83,25 @@ export function getCurrentPageLine(): number {
 }
 
 export function scrollToPage(page: HTMLElement): void {
-  scroller.scrollTop = page.offsetTop - parseFloat(getComputedStyle(page).marginTop);
+  const margin = parseFloat(getComputedStyle(page).marginTop);
+  // Rounding down would leave a fraction of a pixel of the previous page in view.
+  scroller.scrollTop = Math.ceil(scroller.scrollTop + page.getBoundingClientRect().top - margin);
+}
+
+/** Keeps the same content in view when the width changes, which rescales every page. */
+export function addResizeListener(onResize: () => void): void {
+  const getScrollState = (): Point & { width: number } => ({
+    ...toContentPoint({ x: 0, y: 0 }),
+    width: scroller.clientWidth,
+  });
+  // By the time of a resize event, the engine has clamped the offsets to the new size.
+  let previous = getScrollState();
+
+  scroller.addEventListener('scroll', () => (previous = getScrollState()));
+  window.addEventListener('resize', () => {
+    const scale = previous.width === 0 ? 1 : scroller.clientWidth / previous.width;
+    if (scale !== 1) scroller.scrollTo(previous.x * scale, previous.y * scale);
+    previous = getScrollState();
+    onResize();
+  });
 }
