@@ -10,10 +10,6 @@ import {
 import { getViewerHtml } from '../../src/components/viewer/viewerHtml';
 import { PALETTES } from '../../src/constants/colors';
 
-export function createFile(mimeType: string, bytes: Uint8Array): ViewerFile {
-  return { mimeType, sizeBytes: bytes.length, readChunks: () => [bytes] };
-}
-
 /** Loads the viewer page into `page` and acts as its host, as PageViewer does in the app. */
 export async function openViewer(
   page: Page,
@@ -21,7 +17,7 @@ export async function openViewer(
   messageTarget: 'window' | 'document' = 'window',
 ) {
   const requestedFileIndexes: number[] = [];
-  let status: ViewerStatus | undefined;
+  let status: Partial<ViewerStatus> = {};
   let transfer: ReturnType<typeof readChunkReplies>;
 
   async function sendMessage(message: HostMessage) {
@@ -50,9 +46,14 @@ export async function openViewer(
 
   /** Waits until the status matches and the page has nothing left to render. */
   async function waitForStatus(expected: Partial<ViewerStatus>) {
-    await expect.poll(() => status ?? {}, { intervals: [20] }).toMatchObject(expected);
+    await expect.poll(() => status, { intervals: [20] }).toMatchObject(expected);
     await page.evaluate(() => new Promise(requestAnimationFrame));
     await expect(page.locator('#scroller')).toHaveAttribute('aria-busy', 'false');
+  }
+
+  async function goToPage(pageIndex: number) {
+    await sendMessage({ type: 'goToPage', pageIndex });
+    await waitForStatus({ pageIndex, pageState: 'rendered' });
   }
 
   await page.exposeFunction('getReply', async (json: string) =>
@@ -69,5 +70,5 @@ export async function openViewer(
   await page.setContent(getViewerHtml(files));
   await sendMessage({ type: 'setColors', colors: PALETTES.light });
 
-  return { requestedFileIndexes, sendMessage, waitForStatus, getStatus: () => status };
+  return { requestedFileIndexes, sendMessage, goToPage, waitForStatus, getStatus: () => status };
 }
