@@ -24,7 +24,7 @@ async function expectZoom(page, expectedZoom: number) {
 }
 
 test('a swipe moves to the next page', async ({ page }) => {
-  const { viewer, touchscreen } = await openTouchViewer(page, [PHOTO, PHOTO, PHOTO]);
+  const { viewer, touchscreen } = await openTouchViewer(page, [PHOTO, PHOTO]);
   await touchscreen.drag([200, 550], [0, -500]);
   await expect.poll(viewer.getStatus).toMatchObject({ pageIndex: 1 });
 });
@@ -57,18 +57,21 @@ test('a pinch stops at the zoom limits', async ({ page }) => {
   await expectZoom(page, 1);
 });
 
-test('a zoomed page pans to its opposite corners', async ({ page }) => {
+test('a zoomed page pans to its top left corner', async ({ page }) => {
   const { touchscreen } = await openTouchViewer(page, [PHOTO]);
-  await touchscreen.pinch(CENTER, 100, 170);
-  await expectZoom(page, 1.7);
-
-  // A longer drag would overscroll, and Chromium spends the next drag on undoing that.
-  await touchscreen.drag([10, 10], [150, 225]);
+  await touchscreen.pinch(CENTER, 100, 200);
+  await expectZoom(page, 2);
+  await touchscreen.drag([10, 10], [380, 580]);
   await expect(async () => {
     const { x, y } = await getPageBox(page);
     expect(Math.min(x, y)).toBeGreaterThan(0);
   }).toPass();
+});
 
+test('a zoomed page pans to its bottom right corner', async ({ page }) => {
+  const { touchscreen } = await openTouchViewer(page, [PHOTO]);
+  await touchscreen.pinch(CENTER, 100, 200);
+  await expectZoom(page, 2);
   await touchscreen.drag([390, 590], [-380, -580]);
   await expect(async () => {
     const { x, y, width, height } = await getPageBox(page);

@@ -78,11 +78,6 @@ const CASES = [
     file: createGlyphPdf(SHIFT_JIS_BLACK_SQUARE, JAPANESE_FONT),
     expected: BLACK_CORNER,
   },
-  {
-    name: 'text in a standard font',
-    file: createGlyphPdf(DINGBATS_BLACK_SQUARE, '/Subtype /Type1 /BaseFont /ZapfDingbats'),
-    expected: BLACK_CORNER,
-  },
   { name: 'the value of a form field', file: CHECKED_FORM, expected: BLACK_CORNER },
   { name: 'a JPEG upright by its EXIF orientation', file: PHOTO, expected: UPRIGHT_QUADRANTS },
   {
@@ -99,6 +94,14 @@ for (const { name, file, expected } of CASES) {
     expect(await getQuadrantColors(page)).toEqual(expected);
   });
 }
+
+test('renders a standard font from the bundled data, not a system font', async ({ page }) => {
+  const file = createGlyphPdf(DINGBATS_BLACK_SQUARE, '/Subtype /Type1 /BaseFont /ZapfDingbats');
+  const viewer = await openViewer(page, [file]);
+  await viewer.waitForStatus({ pageState: 'rendered' });
+  expect(await getQuadrantColors(page)).toEqual(BLACK_CORNER);
+  expect(await page.evaluate(() => document.fonts.size)).toBe(1);
+});
 
 test('reports an undecodable scan as damaged, not as a blank page', async ({ page }) => {
   const viewer = await openViewer(page, [createScan(Buffer.from('invalid'), '/Filter /JPXDecode')]);

@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 
 const STEP_COUNT = 5;
-const STEP_SECONDS = 0.02;
-/** A finger that rests this long before it lifts starts no fling. */
-const REST_SECONDS = 0.2;
+const TAP_INTERVAL_SECONDS = 0.05;
 
-/** Sends touches through Chromium's input pipeline, timestamped independently of machine load. */
+/** Sends touches through Chromium's input pipeline, so that they scroll as a finger does. */
 export async function createTouchscreen(page: Page) {
   const session = await page.context().newCDPSession(page);
-  let timestamp = Date.now() / 1000;
 
-  async function dispatchTouch(type, points: number[][], delaySeconds = STEP_SECONDS) {
-    timestamp += delaySeconds;
+  async function dispatchTouch(type, points: number[][], timestamp?: number) {
     const touchPoints = points.map(([x, y], id) => ({ x, y, id }));
     await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   }
@@ -22,18 +18,17 @@ export async function createTouchscreen(page: Page) {
     for (let step = 1; step <= STEP_COUNT; step++) {
       await dispatchTouch('touchMove', getPoints(step / STEP_COUNT));
     }
-    await dispatchTouch('touchEnd', [], REST_SECONDS);
-  }
-
-  async function tap(point: number[]) {
-    await dispatchTouch('touchStart', [point], 3 * STEP_SECONDS);
     await dispatchTouch('touchEnd', []);
   }
 
   return {
+    /** Explicit timestamps keep the taps close together on a loaded machine. */
     async doubleTap(point: number[]) {
-      await tap(point);
-      await tap(point);
+      const now = Date.now() / 1000;
+      for (const timestamp of [now - TAP_INTERVAL_SECONDS, now]) {
+        await dispatchTouch('touchStart', [point], timestamp);
+        await dispatchTouch('touchEnd', [], timestamp);
+      }
     },
     drag: ([x, y]: number[], [deltaX, deltaY]: number[]) =>
       moveFingers((progress) => [[x + deltaX * progress, y + deltaY * progress]]),
