@@ -22,3 +22,20 @@ export interface Page {
 export function isPageMimeType(mimeType: string): mimeType is PageMimeType {
   return Object.keys(PAGE_EXTENSIONS).includes(mimeType);
 }
+
+export function getTotalSize(pages: readonly { sizeBytes: number }[]): number {
+  return pages.reduce((totalBytes, page) => totalBytes + page.sizeBytes, 0);
+}
+
+/** Returns the paths of the `previousPages` that are not among `remainingPages`. */
+export function getRemovedPaths(
+  previousPages: readonly Page[],
+  remainingPages: readonly Page[],
+): string[] {
+  const remainingPaths = new Set(remainingPages.map((page) => page.path));
+  return previousPages.map((page) => page.path).filter((path) => !remainingPaths.has(path));
+}
+
+export function countPdfs(pages: readonly { mimeType: string }[]): number {
+  return pages.filter((page) => page.mimeType === 'application/pdf').length;
+}

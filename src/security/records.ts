@@ -52,7 +52,8 @@ export function decryptRecord(
 
 export interface RowCipher {
   encryptField(field: string, text: string): Uint8Array;
-  decryptField(field: string, record: Uint8Array): string;
+  /** Returns null when `record` fails authentication. */
+  tryDecryptField(field: string, record: Uint8Array): string | null;
 }
 
 /** Encrypts and decrypts the text fields of one row. */
@@ -65,7 +66,13 @@ export function createRowCipher(
   return {
     encryptField: (field, text) =>
       encryptRecord(crypto, key, { table, rowId, field }, encodeUtf8(text)),
-    decryptField: (field, record) =>
-      decodeUtf8(decryptRecord(crypto, key, { table, rowId, field }, record)),
+    tryDecryptField(field, record) {
+      try {
+        return decodeUtf8(decryptRecord(crypto, key, { table, rowId, field }, record));
+      } catch (error) {
+        if (error instanceof DecryptionError) return null;
+        throw error;
+      }
+    },
   };
 }

@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -12,4 +14,12 @@ export function toCalendarDate(instant: Date): CalendarDate {
 /** Returns local noon, which no daylight-saving change moves into another day. */
 export function parseCalendarDate(date: CalendarDate): Date {
   return parseISO(`${date}T12:00:00`);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './dates';
+import { toCalendarDate, type CalendarDate } from './dates';
 
 function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: CalendarDate) => string {
   const formatter = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
@@ -15,6 +15,15 @@ export const formatLongDate = createDateFormatter({
 });
 /** "8 Jan" in British English. */
 export const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
+
+/** Formats the day of an ISO 8601 timestamp in the phone's time zone. */
+export function formatTimestamp(timestamp: string): string {
+  return formatDate(toCalendarDate(new Date(timestamp)));
+}
+
+export function formatExpiry(expiryDate: CalendarDate, today: CalendarDate): string {
+  return `${expiryDate < today ? 'Expired' : 'Expires'} ${formatDate(expiryDate)}`;
+}
 
 export function formatHour(hour: number): string {
   return new Date(2000, 0, 1, hour).toLocaleTimeString(undefined, {

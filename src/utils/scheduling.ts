@@ -25,6 +25,11 @@ export async function mapWithYield<Item, Result>(
   return results;
 }
 
+/** Starts maintenance that the app repeats anyway, so a failure needs no report. */
+export function runInBackground(task: () => unknown): void {
+  void Promise.allSettled([Promise.resolve().then(task)]);
+}
+
 export class CancelledError extends Error {
   constructor() {
     super('The operation was aborted by its signal');
