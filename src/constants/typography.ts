@@ -30,7 +30,15 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
   monoCaption: { fontFamily: mono, fontSize: 12, lineHeight: 18 },
-  key: { fontFamily: mono, fontSize: 19, lineHeight: 30 },
+  key: { fontFamily: mono, fontSize: 22, lineHeight: 34, letterSpacing: 0.8 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Inputs set no line height, which misplaces the cursor on iOS, and draw their own focus border. */
+export const INPUT_TEXT_STYLE = {
+  fontFamily: medium,
+  fontSize: 16,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+} as const satisfies TextStyle;

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/layout';
-import { MAX_FONT_SCALE, TEXT_STYLES } from '../../constants/typography';
+import { INPUT_TEXT_STYLE, MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Field, type FieldProps } from './Field';
 
@@ -48,14 +48,11 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: {
-    fontFamily: TEXT_STYLES.body.fontFamily,
-    fontSize: 16,
+    ...INPUT_TEXT_STYLE,
     minHeight: SIZES.control,
     padding: SPACING.gap,
     borderWidth: 1,
     borderRadius: RADII.control,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   emphasized: { borderWidth: 2, padding: SPACING.gap - 1 },

@@ -1,0 +1,76 @@
+import { Redirect, router } from 'expo-router';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Usb from 'lucide-react-native/icons/usb';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/primitives/Button';
+import { RowGroup } from '../../components/primitives/Card';
+import { ListRow } from '../../components/primitives/ListRow';
+import { Notice } from '../../components/primitives/Notice';
+import { StepHeading } from '../../components/primitives/Progress';
+import { BottomActions, Screen, ScrollContent } from '../../components/primitives/Screen';
+import { StatusIcon } from '../../components/primitives/StatusIcon';
+import { OpeningStatus } from '../../components/recipient/OpeningStatus';
+import { RecipientHeader } from '../../components/recipient/RecipientHeader';
+import { usePlatform } from '../../contexts/PlatformContext';
+import { useAction } from '../../hooks/useAction';
+import { formatShortKitId } from '../../kit/identity';
+import { pickAndOpenKitFile, releaseKitFile } from '../../services/recipient/openKitFile';
+import { useOpenedKitStore } from '../../store/openedKitStore';
+
+export default function PickFileScreen(): ReactNode {
+  const platform = usePlatform();
+  const card = useOpenedKitStore((state) => state.card);
+  const status = useOpenedKitStore((state) => state.opening.status);
+  const picking = useAction(() => pickAndOpenKitFile(platform));
+  if (!card) return <Redirect href="/scan" />;
+
+  const { kitId } = card;
+  return (
+    <Screen header={<RecipientHeader />}>
+      <ScrollContent>
+        <StepHeading
+          stepIndex={1}
+          stepCount={2}
+          stepName="The file"
+          title="Now choose the kit file"
+          description="Its name ends in .afterme. The card may say where it is kept, such as a USB drive or a cloud drive."
+        />
+        <RowGroup>
+          <ListRow
+            title={kitId === null ? 'Key typed' : 'Card scanned'}
+            subtitle={kitId === null ? undefined : `Kit ${formatShortKitId(kitId)}`}
+            subtitleVariant="monoCaption"
+            leading={<StatusIcon status="done" />}
+          />
+        </RowGroup>
+        <OpeningStatus />
+        {status === 'idle' && (
+          <Notice
+            tone="primary"
+            icon={Usb}
+            title="Is it on a USB drive?"
+            advice="Plug the drive into this phone, with an adapter if needed. Or use a computer to send the file to yourself, then save it on this phone."
+          />
+        )}
+        <BottomActions>
+          <Button
+            label={status === 'failed' ? 'Choose another file' : 'Choose the file'}
+            icon={FolderOpen}
+            isBusy={picking.isRunning}
+            onPress={picking.run}
+          />
+          {status === 'copying' || status === 'verifying' ? (
+            <Button label="Cancel" variant="neutral" onPress={() => releaseKitFile(platform)} />
+          ) : (
+            <Button
+              label={kitId === null ? 'Check the key' : 'Scan another card'}
+              variant="neutral"
+              onPress={() => router.dismissTo(kitId === null ? '/type-key' : '/scan')}
+            />
+          )}
+        </BottomActions>
+      </ScrollContent>
+    </Screen>
+  );
+}

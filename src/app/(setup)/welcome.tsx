@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/primitives/Button';
+import { Logo } from '../../components/primitives/Logo';
+import { BottomActions, Screen, ScrollContent } from '../../components/primitives/Screen';
+import { Text } from '../../components/primitives/Text';
+import { OpenKitButtons } from '../../components/recipient/OpenKitButtons';
+import { FeatureList } from '../../components/primitives/FeatureList';
+import { SIZES, SPACING } from '../../constants/layout';
+import { useResumeOpenedKit } from '../../hooks/useResume';
+
+const FEATURES = [
+  {
+    icon: Lock,
+    title: 'Locked to you',
+    description: 'Encrypted on this phone and opened with your face, fingerprint or passcode.',
+  },
+  {
+    icon: KeyRound,
+    title: 'A kit for your family',
+    description: 'One file and one printed card open everything, even offline.',
+  },
+  {
+    icon: EyeOff,
+    title: 'Private from us too',
+    description: 'We cannot see or unlock your documents.',
+  },
+];
+
+export default function WelcomeScreen(): ReactNode {
+  useResumeOpenedKit();
+  return (
+    <Screen>
+      <ScrollContent>
+        <View style={styles.brand}>
+          <Logo size={SIZES.touchTarget} />
+          <View style={styles.brandText}>
+            <Text variant="heading">Hearthfile</Text>
+            <Text variant="monoCaption" color="muted">
+              Family document vault
+            </Text>
+          </View>
+        </View>
+        <Text role="heading" variant="display">
+          Your important papers, ready when your family needs them.
+        </Text>
+        <Text color="muted">Setting up takes under a minute.</Text>
+        <FeatureList features={FEATURES} />
+        <BottomActions>
+          <Button
+            label="Set up my vault"
+            trailingIcon={ArrowRight}
+            onPress={() => router.navigate('/onboarding')}
+          />
+          <OpenKitButtons variant="neutral" />
+          <Text variant="monoCaption" color="muted" isCentered>
+            No account needed
+          </Text>
+        </BottomActions>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    marginTop: SPACING.tiny,
+    marginBottom: SPACING.section,
+  },
+  brandText: { flex: 1 },
+});

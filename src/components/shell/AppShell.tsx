@@ -1,0 +1,37 @@
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useForegroundRefresh, useLockCleanup, useReminders } from '../../hooks/useAppEffects';
+import { useOverlayStore } from '../../store/overlayStore';
+import { PrivacyCover } from '../lock/PrivacyCover';
+import { UpgradeSheet } from '../plans/UpgradeSheet';
+import { Snackbar } from '../primitives/Snackbar';
+
+/** Runs the app-wide effects, and stacks the screens, modals, snackbar and privacy cover. */
+export function AppShell({ children }: { children: ReactNode }): ReactNode {
+  useLockCleanup();
+  useForegroundRefresh();
+  useReminders();
+  const upgradeReason = useOverlayStore((state) => state.upgradeReason);
+  const hasModal = useOverlayStore((state) => state.modalCount > 0);
+
+  return (
+    <View style={styles.fill}>
+      <PortalProvider>
+        <View
+          collapsable={false}
+          importantForAccessibility={hasModal ? 'no-hide-descendants' : 'auto'}
+          style={styles.fill}
+        >
+          {children}
+        </View>
+        {upgradeReason && <UpgradeSheet reason={upgradeReason} />}
+      </PortalProvider>
+      <Snackbar />
+      <PrivacyCover />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
