@@ -33,7 +33,7 @@ const releaseZone = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['build/', 'android/', 'ios/', '**/.expo/', '**/*.generated.ts'] },
+  { ignores: ['**/build/', 'android/', 'ios/', '**/.expo/', '**/*.generated.ts'] },
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,16 +1,12 @@
 import { networkInterfaces } from 'node:os';
 
-import cors from 'cors';
-import express from 'express';
-
 import { parseSettings, settingsSchema } from '../../server/src/config/config';
 import { openPostgresStore } from '../../server/src/database/postgresStore';
-import { createApp } from '../../server/src/http/app';
 import { startHttpServer } from '../../server/src/http/httpServer';
 import { exitWithError, runUntilSignal } from '../../server/src/lifecycle';
 import { createLogger } from '../../server/src/logger';
+import { createDevApp } from './devApp';
 import { createMemoryStore } from './memoryStore';
-import { testVerifier } from './testVerifier';
 
 const devSettingsSchema = settingsSchema
   .pick({ DATABASE_URL: true, HOST: true, PORT: true })
@@ -28,9 +24,7 @@ async function main(): Promise<void> {
   const logger = createLogger('warn');
   const store = DATABASE_URL ? await openPostgresStore(DATABASE_URL, logger) : createMemoryStore();
 
-  const app = express().disable('x-powered-by');
-  app.use(cors({ exposedHeaders: ['ETag', 'Retry-After'] }));
-  app.use(createApp({ store, verifier: testVerifier, logger }));
+  const app = createDevApp({ store, logger });
   const server = await startHttpServer(app, { host: HOST, port: PORT });
 
   const hosts = HOST ? [HOST] : ['localhost', ...listLanAddresses()];

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
+function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
@@ -16,4 +16,6 @@ function findChromium() {
   return executablePath;
 }
 
-export const launchOptions = { executablePath: findChromium(), args: ['--disable-quic'] };
+export function getLaunchOptions(): { executablePath: string; args: string[] } {
+  return { executablePath: findChromium(), args: ['--disable-quic'] };
+}

@@ -1,0 +1,49 @@
+import './installBrowserGlobals';
+
+import { QrScanner } from '../../src/native/QrScanner';
+import type { Platform } from '../../src/platform';
+import { registerApp } from '../../src/registerApp';
+import { getDevServerUrl } from '../serverUrl';
+import { createSimulatedPlatform } from '../stand-ins/simulatedPlatform';
+import { browserCrypto } from './browserCrypto';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import {
+  chooseFiles,
+  createBrowserImageConverter,
+  createBrowserPrinter,
+  downloadFile,
+} from './browserTransfer';
+import { mountControls } from './controls';
+import { IframePage } from './IframePage';
+import { openInstall } from './install';
+import { applyTextScale } from './textScale';
+
+async function startPreview(): Promise<void> {
+  const install = await openInstall();
+  const { phone, files, database } = install;
+  // The browser tests serve an exported preview and the API from one origin.
+  const serverUrl = __DEV__ ? getDevServerUrl(location.hostname) : location.origin;
+  const platform: Platform = {
+    ...createSimulatedPlatform(phone, {
+      files,
+      database,
+      serverUrl,
+      chooseFiles,
+      receiveFile: downloadFile,
+      crypto: browserCrypto,
+      imageConverter: createBrowserImageConverter(files),
+      printer: createBrowserPrinter(files, serverUrl),
+      views: { SandboxedPage: IframePage, DatePicker: BrowserDatePicker, QrScanner },
+    }),
+    clipboard: { getText: () => navigator.clipboard.readText() },
+  };
+  document.addEventListener('visibilitychange', () =>
+    phone.setState({ lifecycleState: document.hidden ? 'background' : 'active' }),
+  );
+
+  applyTextScale();
+  registerApp(platform);
+  mountControls(install, platform);
+}
+
+void startPreview();
