@@ -3,10 +3,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useForegroundRefresh, useLockCleanup, useReminders } from '../../hooks/useAppEffects';
-import { useOverlayStore } from '../../store/overlayStore';
+import { hideSnackbar, useOverlayStore } from '../../store/overlayStore';
 import { PrivacyCover } from '../lock/PrivacyCover';
 import { UpgradeSheet } from '../plans/UpgradeSheet';
 import { Snackbar } from '../primitives/Snackbar';
+
+/** Returns false, so that the touch goes on to its target. */
+function hideSnackbarOnTouch(): boolean {
+  hideSnackbar();
+  return false;
+}
 
 /** Runs the app-wide effects, and stacks the screens, modals, snackbar and privacy cover. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
@@ -17,7 +23,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const hasModal = useOverlayStore((state) => state.modalCount > 0);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onStartShouldSetResponderCapture={hideSnackbarOnTouch}>
       <PortalProvider>
         <View
           collapsable={false}
