@@ -16,8 +16,11 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
   setupFiles: ['<rootDir>/test/setup.js'],
   // renderRouter enables fake timers, and JSZip schedules its work with setImmediate.
   fakeTimers: { doNotFake: ['setImmediate', 'nextTick'] },
-  // lucide-react-native resolves to .mjs files, which the preset does not transform.
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // lucide-react-native resolves to .mjs files, which the preset does not transform.
+    '\\.mjs$': 'babel-jest',
+    'registerApp\\.tsx$': ['babel-jest', { plugins: ['./test/requireContextPlugin.js'] }],
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(lucide-react-native|@notifee|@shopify/flash-list|'),
   ),

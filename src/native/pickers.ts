@@ -18,10 +18,11 @@ const PHOTO_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 }
 
 function toPickedPhotos(result: ImagePickerResult): PickedFile[] {
   if (result.canceled) return [];
-  return result.assets.map(({ uri, fileName, fileSize }) => ({
+  return result.assets.map(({ uri, fileName }) => ({
     uri,
     name: fileName ?? null,
-    sizeBytes: fileSize ?? null,
+    // On Android, the asset's fileSize describes the original, which can differ from the copy.
+    sizeBytes: isPickerCopy(uri) ? new File(uri).size : null,
   }));
 }
 

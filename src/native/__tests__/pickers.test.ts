@@ -52,13 +52,19 @@ test('picks files of any type without copying them to the cache', async () => {
 test('returns photos in the order of selection', async () => {
   launchImageLibraryAsync.mockResolvedValue({
     canceled: false,
-    assets: [{ uri: 'b', fileName: 'b.jpg', fileSize: 2 }, { uri: 'a' }],
+    assets: [{ uri: 'b', fileName: 'b.jpg' }, { uri: 'a' }],
   });
   expect(await pickers.pickPhotos({ allowsMultiple: true })).toEqual([
-    { uri: 'b', name: 'b.jpg', sizeBytes: 2 },
+    { uri: 'b', name: 'b.jpg', sizeBytes: null },
     { uri: 'a', name: null, sizeBytes: null },
   ]);
   expect(launchImageLibraryAsync.mock.calls[0][0]).toMatchObject({ orderedSelection: true });
+});
+
+test("reports the size of a photo's copy, not of its original", async () => {
+  const { uri } = createFile(PHOTO_URI, 'jpeg');
+  launchCameraAsync.mockResolvedValue({ canceled: false, assets: [{ uri, fileSize: 9000 }] });
+  expect(await pickers.capturePhoto()).toMatchObject([{ sizeBytes: 4 }]);
 });
 
 test.each([
