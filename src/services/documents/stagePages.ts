@@ -93,8 +93,13 @@ export async function readStagedFiles(
   importId: string,
 ): Promise<StagedFile[] | null> {
   const path = `${getStagingDirectory(importId)}/${FILE_LIST_NAME}`;
-  if (!files.hasFile(path) || getFileSize(files, path) === 0) return null;
-  return JSON.parse(decodeUtf8(await collectBytes(readFileChunks(files, path)))) as StagedFile[];
+  if (!files.hasFile(path)) return null;
+  const listJson = decodeUtf8(await collectBytes(readFileChunks(files, path)));
+  try {
+    return JSON.parse(listJson) as StagedFile[];
+  } catch {
+    return null;
+  }
 }
 
 function openPicker(

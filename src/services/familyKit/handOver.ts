@@ -35,7 +35,7 @@ function editLatestKit(
   });
 }
 
-function getKitFilePath({ files }: Platform, kit: KitRecord): string {
+export function getKitFilePath({ files }: Platform, kit: KitRecord): string {
   const path = `${kit.fileDirectory}/${getKitFileName(getKitIdentity(kit))}`;
   if (kit.fileDirectory === null || !files.hasFile(path)) throw new KitFileMissingError(kit.id);
   return path;
