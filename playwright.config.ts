@@ -20,8 +20,7 @@ export default defineConfig({
     actionTimeout: 20_000,
   },
   webServer: {
-    command:
-      'expo export dev --platform web --output-dir build/preview && tsx e2e/support/previewServer.ts',
+    command: 'npm run -s -w dev export:preview && tsx e2e/support/previewServer.ts',
     url: baseURL,
     env: { PREVIEW_PORT, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     timeout: 300_000,
