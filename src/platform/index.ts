@@ -1,3 +1,4 @@
+import type { BackupApi } from './backup';
 import type { Billing, EntitlementApi } from './billing';
 import type { CryptoProvider } from './crypto';
 import type { Database } from './database';
@@ -19,6 +20,7 @@ import type { PlatformViews } from './views';
 export interface Platform {
   appVersion: string;
   authenticator: Authenticator;
+  backupApi: BackupApi;
   billing: Billing;
   clipboard: Clipboard;
   clock: Clock;

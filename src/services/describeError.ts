@@ -1,9 +1,11 @@
 import { NewerSchemaError } from '../db/migrate';
+import { BackupError } from '../domain/backup';
 import { MAX_VAULT_COUNT, PlanLimitError, VaultLimitError } from '../domain/plans';
 import { StorageFullError } from '../platform/storage';
 import { DecryptionError } from '../security/records';
 import { formatByteSize } from '../utils/format';
 import { CancelledError } from '../utils/scheduling';
+import { BACKUP_ERROR_DESCRIPTIONS } from './backup/errorDescriptions';
 import { RecordNotFoundError } from './drafts';
 import { UnbuildableVaultError } from './familyKit/buildFamilyKit';
 import { KitFileMissingError, SavedCopyMismatchError } from './familyKit/handOver';
@@ -68,6 +70,7 @@ function describeKitError(error: unknown): ErrorDescription | null {
 
 export function describeError(error: unknown): ErrorDescription {
   if (error instanceof StorageFullError) return describeFullStorage(error.missingBytes);
+  if (error instanceof BackupError) return BACKUP_ERROR_DESCRIPTIONS[error.code];
   if (error instanceof AuthenticationError) {
     return error.result === 'noPasscode'
       ? NO_PASSCODE_DESCRIPTION

@@ -16,7 +16,21 @@ import { commitAndRemoveFiles, recordChange } from './commit';
 import { openDraft, RecordNotFoundError } from './drafts';
 import { assertPlanAllows } from './plans/planLimits';
 
-function decryptMessage(crypto: CryptoProvider, key: Uint8Array, row: MessageRow): Message {
+export function encryptMessageText(
+  crypto: CryptoProvider,
+  key: Uint8Array,
+  messageId: string,
+  text: MessageForm,
+): Omit<MessageRow, 'id' | 'updatedAt'> {
+  const cipher = createRowCipher(crypto, key, 'messages', messageId);
+  return {
+    recipientLabelCipher: cipher.encryptField('recipient_label', text.recipientLabel),
+    titleCipher: cipher.encryptField('title', text.title),
+    bodyCipher: cipher.encryptField('body', text.body),
+  };
+}
+
+export function decryptMessage(crypto: CryptoProvider, key: Uint8Array, row: MessageRow): Message {
   const cipher = createRowCipher(crypto, key, 'messages', row.id);
   const recipientLabel = cipher.tryDecryptField('recipient_label', row.recipientLabelCipher);
   const title = cipher.tryDecryptField('title', row.titleCipher);
@@ -85,13 +99,10 @@ export async function saveMessage(
       return [];
     if (!savedMessage) await assertPlanAllows(transaction, now, 'messages');
 
-    const cipher = createRowCipher(platform.crypto, vault.key, 'messages', draftId);
     await upsertMessage(transaction, vault.id, {
       id: draftId,
       updatedAt: now.toISOString(),
-      recipientLabelCipher: cipher.encryptField('recipient_label', fields.recipientLabel),
-      titleCipher: cipher.encryptField('title', fields.title),
-      bodyCipher: cipher.encryptField('body', fields.body),
+      ...encryptMessageText(platform.crypto, vault.key, draftId, fields),
     });
     const kind = savedMessage ? 'edit' : 'add';
     return recordChange(platform, transaction, { vaultId: vault.id, kind, subject: 'message' });

@@ -1,3 +1,4 @@
+import { useBackupStore } from '../../src/store/backupStore';
 import { useOpenedKitStore } from '../../src/store/openedKitStore';
 import { useOverlayStore } from '../../src/store/overlayStore';
 import { usePickerStore } from '../../src/store/pickerStore';
@@ -5,6 +6,7 @@ import { useReminderStore } from '../../src/store/reminderStore';
 import { useSessionStore } from '../../src/store/sessionStore';
 
 const STORES = [
+  useBackupStore,
   useOpenedKitStore,
   useOverlayStore,
   usePickerStore,

@@ -1,3 +1,11 @@
+/** Every change to a table that backups hold makes a backup due. Pages change with their document. */
+const REVISION_TRIGGERS = ['vaults', 'documents', 'messages', 'kit_records'].flatMap((table) =>
+  ['insert', 'update', 'delete'].map(
+    (event) => `CREATE TRIGGER ${table}_${event}_revision AFTER ${event} ON ${table}
+BEGIN UPDATE backup_state SET revision = revision + 1; END;`,
+  ),
+);
+
 /** Columns ending in `_cipher` hold `IV || ciphertext || tag` under the vault key. */
 export const INITIAL_SCHEMA = `
 CREATE TABLE vaults (
@@ -133,4 +141,26 @@ CREATE TABLE settings (
   notifications_requested_at TEXT
 );
 INSERT INTO settings (id) VALUES (1);
+
+CREATE TABLE backup_state (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  is_enabled INTEGER NOT NULL DEFAULT 0,
+  key_ref TEXT,
+  account_token TEXT,
+  last_run_at TEXT,
+  last_error TEXT,
+  failed_vault_id TEXT,
+  revision INTEGER NOT NULL DEFAULT 0,
+  attempted_revision INTEGER
+);
+INSERT INTO backup_state (id) VALUES (1);
+
+CREATE TABLE vault_backups (
+  vault_id TEXT PRIMARY KEY REFERENCES vaults ON DELETE CASCADE,
+  index_version TEXT,
+  content_sha256 TEXT,
+  pending_commit_id TEXT
+);
+
+${REVISION_TRIGGERS.join('\n')}
 `;

@@ -13,7 +13,7 @@ function getKeyLocation(kitId: string): RecordLocation {
 
 export function encryptKitKey(
   crypto: CryptoProvider,
-  vault: UnlockedVault,
+  vault: Pick<UnlockedVault, 'key'>,
   kitId: string,
   kitKey: Uint8Array,
 ): Uint8Array {
@@ -22,8 +22,8 @@ export function encryptKitKey(
 
 export function decryptKitKey(
   crypto: CryptoProvider,
-  vault: UnlockedVault,
-  kit: KitRecord,
+  vault: Pick<UnlockedVault, 'key'>,
+  kit: Pick<KitRecord, 'id' | 'keyCipher'>,
 ): Uint8Array {
   return decryptRecord(crypto, vault.key, getKeyLocation(kit.id), kit.keyCipher);
 }

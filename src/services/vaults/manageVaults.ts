@@ -20,6 +20,9 @@ import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/database';
 import { TEMPORARY_DIRECTORY } from '../../platform/storage';
 import { KEY_SIZE_BYTES } from '../../security/records';
+import { deleteFromServer } from '../backup/account';
+import { runWithBackupStopped } from '../backup/backupQueue';
+import { deleteBackupRows } from '../backup/manageBackup';
 import { commitAndRemoveFiles } from '../commit';
 import { deleteUnusedKeys, releaseKey, storeKey } from '../lock/keys';
 import { ensureUnlocked } from '../lock/unlock';
@@ -65,24 +68,45 @@ export async function deleteVaultRows(transaction: SqlExecutor, vault: Vault): P
   return paths;
 }
 
-export async function deleteVault(platform: Platform, vault: Vault): Promise<void> {
-  await commitAndRemoveFiles(platform, (transaction) => deleteVaultRows(transaction, vault));
-  await deleteUnusedKeys(platform);
+interface DeletionOptions {
+  /** Deletes the server's copy first. If that fails, nothing is deleted from the phone. */
+  includesBackup?: boolean;
+}
+
+export function deleteVault(
+  platform: Platform,
+  vault: Vault,
+  { includesBackup }: DeletionOptions = {},
+): Promise<void> {
+  return runWithBackupStopped(async () => {
+    if (includesBackup) await deleteFromServer(platform, (client) => client.deleteVault(vault.id));
+    await commitAndRemoveFiles(platform, (transaction) => deleteVaultRows(transaction, vault));
+    await deleteUnusedKeys(platform);
+  });
+}
+
+async function deleteAllRows(transaction: SqlExecutor): Promise<string[]> {
+  const pathLists = [[TEMPORARY_DIRECTORY]];
+  for (const vault of await selectVaults(transaction)) {
+    pathLists.push(await deleteVaultRows(transaction, vault));
+  }
+  for (const keptKit of await selectKeptKits(transaction)) {
+    pathLists.push(await deleteKeptKitRows(transaction, keptKit));
+  }
+  await resetSettings(transaction);
+  await resetEntitlement(transaction);
+  await deleteBackupRows(transaction);
+  return pathLists.flat();
 }
 
 /** Returns the app to its state at installation. */
-export async function eraseEverything(platform: Platform): Promise<void> {
-  await commitAndRemoveFiles(platform, async (transaction) => {
-    const pathLists = [[TEMPORARY_DIRECTORY]];
-    for (const vault of await selectVaults(transaction)) {
-      pathLists.push(await deleteVaultRows(transaction, vault));
-    }
-    for (const keptKit of await selectKeptKits(transaction)) {
-      pathLists.push(await deleteKeptKitRows(transaction, keptKit));
-    }
-    await resetSettings(transaction);
-    await resetEntitlement(transaction);
-    return pathLists.flat();
+export function eraseEverything(
+  platform: Platform,
+  { includesBackup }: DeletionOptions = {},
+): Promise<void> {
+  return runWithBackupStopped(async () => {
+    if (includesBackup) await deleteFromServer(platform, (client) => client.deleteAllVaults());
+    await commitAndRemoveFiles(platform, deleteAllRows);
+    await deleteUnusedKeys(platform);
   });
-  await deleteUnusedKeys(platform);
 }

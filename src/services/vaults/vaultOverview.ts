@@ -1,3 +1,4 @@
+import { selectVaultBackup } from '../../db/backupState';
 import { selectCategoryCounts, selectExpiringDocuments } from '../../db/documents';
 import { selectKitCounts, selectLatestKit } from '../../db/kitRecords';
 import type { CategoryId } from '../../domain/categories';
@@ -34,12 +35,13 @@ export async function getVaultOverview(
     limit: MAX_EXPIRING_DOCUMENT_COUNT,
   });
   const kitCounts = await selectKitCounts(database, vault.id);
+  const backup = await selectVaultBackup(database, vault.id);
   return {
     documentCount: counts.reduce((total, row) => total + row.documentCount, 0),
     categoryCounts: Object.fromEntries(counts.map((row) => [row.category, row.documentCount])),
     expiringDocuments: expiringRows.map((row) => decryptSummary(crypto, vault.key, row)),
     latestKit: await selectLatestKit(database, vault.id),
     hasEarlierKit: kitCounts.builtCount > 1,
-    hasCopyElsewhere: kitCounts.savedCount > 0,
+    hasCopyElsewhere: kitCounts.savedCount > 0 || backup.contentSha256 !== null,
   };
 }
