@@ -22,10 +22,14 @@ export async function releaseBackupKey(transaction: SqlExecutor): Promise<void> 
   if (keyRef !== null) await releaseKey(transaction, keyRef);
 }
 
+export async function replaceBackupKeyRef(transaction: SqlExecutor, keyRef: string): Promise<void> {
+  await releaseBackupKey(transaction);
+  await updateBackupState(transaction, { keyRef });
+}
+
 export async function storeBackupKey(platform: Platform, backupKey: Uint8Array): Promise<void> {
   await storeKey(platform, backupKey, async (transaction, keyRef) => {
-    await releaseBackupKey(transaction);
-    await updateBackupState(transaction, { keyRef });
+    await replaceBackupKeyRef(transaction, keyRef);
     return [];
   });
 }

@@ -18,7 +18,7 @@ export const BACKUP_ERROR_DESCRIPTIONS: Record<BackupErrorCode, ErrorDescription
   plan_required: {
     title: 'Backup needs a paid plan on this phone',
     advice:
-      'Google Play only tells us whose backup is whose while you have a plan. Restoring needs one too.',
+      'Google Play tells us which backup is yours only while you have a plan, so restoring needs one too. If it ends, renew it on the phone that made the backup.',
   },
   quota_exceeded: {
     title: 'Your backup is full',

@@ -1,27 +1,20 @@
-import { upsertVaultBackup } from '../../db/backupState';
-import { insertVaultRows, updateVaultKeyRef } from '../../db/vaultRows';
-import { insertVault, selectVaults, updateDefaultVault } from '../../db/vaults';
 import { BackupError } from '../../domain/backup';
-import type { UnlockedVault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
 import { DecryptionError } from '../../security/records';
 import { mapWithYield, throwIfAborted } from '../../utils/scheduling';
 import { discardPaths } from '../../utils/streams';
-import { releaseKey, storeKey } from '../lock/keys';
 import { ensureUnlocked } from '../lock/unlock';
 import { refreshEntitlement } from '../plans/purchases';
 import { scheduleReminders } from '../reminders';
-import { deleteVaultRows } from '../vaults/manageVaults';
 import { openBackupAccount } from './account';
-import { storeBackupKey } from './backupKey';
 import { runUntilLocked, runWithBackupStopped } from './backupQueue';
+import { commitRestore } from './commitRestore';
 import {
   addDownloadRetries,
   downloadVaultPages,
   downloadVaultRows,
   type DownloadedVault,
 } from './downloadVault';
-import { enableBackup } from './manageBackup';
 import { planRestore, type RestorePlan } from './planRestore';
 
 export type VaultOutcome = { id: string; name: string } & (
@@ -38,40 +31,6 @@ export interface RestoreResult {
 interface RestoreOptions {
   signal?: AbortSignal;
   onProgress?(fraction: number): void;
-}
-
-/** Adds the vault in one transaction, in place of an unreadable vault with the same ID. */
-async function commitVault(platform: Platform, vault: DownloadedVault): Promise<void> {
-  const { id, key, indexVersion, root, rows } = vault;
-  await storeKey(platform, key, async (transaction, keyRef) => {
-    const replacedVault = (await selectVaults(transaction)).find((row) => row.id === id);
-    const obsoletePaths = replacedVault ? await deleteVaultRows(transaction, replacedVault) : [];
-    await insertVault(transaction, {
-      id,
-      name: root.vaultName,
-      createdAt: root.vaultCreatedAt,
-      keyRef,
-    });
-    if (replacedVault?.isDefault) await updateDefaultVault(transaction, id);
-    await insertVaultRows(transaction, id, rows);
-    await upsertVaultBackup(transaction, {
-      vaultId: id,
-      indexVersion,
-      contentSha256: root.contentSha256,
-      pendingCommitId: null,
-    });
-    await enableBackup(transaction);
-    return obsoletePaths;
-  });
-}
-
-async function commitVaultKey(platform: Platform, vault: UnlockedVault): Promise<void> {
-  await storeKey(platform, vault.key, async (transaction, keyRef) => {
-    await releaseKey(transaction, vault.keyRef);
-    await updateVaultKeyRef(transaction, vault.id, keyRef);
-    await enableBackup(transaction);
-    return [];
-  });
 }
 
 function listOutcomes(plan: RestorePlan, downloads: readonly DownloadedVault[]): VaultOutcome[] {
@@ -101,21 +60,18 @@ async function restoreVaults(
   const downloads: DownloadedVault[] = [];
   for (const vault of plan.vaultsToDownload)
     downloads.push(await downloadVaultRows(platform, client, vault));
+  downloads.sort(
+    (first, second) =>
+      Date.parse(first.root.vaultCreatedAt) - Date.parse(second.root.vaultCreatedAt),
+  );
 
-  let committedCount = 0;
   try {
     await downloadVaultPages(platform, client, downloads, onProgress);
     // After a lock, the plan could have taken a readable vault for an unreadable one.
     throwIfAborted(signal);
-    await storeBackupKey(platform, backupKey);
-    if (plan.keptVaults.length > 0) await enableBackup(platform.database);
-    for (const vault of plan.vaultsToUnlock) await commitVaultKey(platform, vault);
-    for (const vault of downloads) {
-      await commitVault(platform, vault);
-      committedCount++;
-    }
+    await commitRestore(platform, backupKey, downloads, plan.vaultsToUnlock);
   } catch (error) {
-    const unusedPages = downloads.slice(committedCount).flatMap((vault) => vault.pages);
+    const unusedPages = downloads.flatMap((vault) => vault.pages);
     await mapWithYield(unusedPages, ({ path }) => discardPaths(platform.files, [path]));
     throw error;
   }

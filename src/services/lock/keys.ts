@@ -8,7 +8,7 @@ import { encodeHex } from '../../utils/bytes';
 import { commitAndRemoveFiles } from '../commit';
 
 /** Keeps `deleteUnusedKeys` away from a key that is written but not yet committed. */
-const keystoreMutex = new Mutex();
+export const keystoreMutex = new Mutex();
 
 /**
  * Writes `key` to the keystore, then commits `insertRows`, which stores the new `keyRef` and returns

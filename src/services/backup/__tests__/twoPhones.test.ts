@@ -10,6 +10,8 @@ import { setUpBackupServer } from '../../../../test/backup/setUpBackupServer';
 import { isBlobUpload, isCommit } from '../../../../test/backup/startProxy';
 import { addPdfDocument } from '../../../../test/phone/ownerActions';
 import { selectVaultBackup } from '../../../db/backupState';
+import { selectVaults } from '../../../db/vaults';
+import { findActiveVault } from '../../../domain/vaults';
 import { getVaultOverview } from '../../vaults/vaultOverview';
 import { findBackupKey } from '../backupKey';
 import { allowOverwrite, deleteBackup, prepareBackup } from '../manageBackup';
@@ -133,6 +135,13 @@ test('switching on beside a backup under another sheet is refused', async () => 
 
   await expect(prepareBackup(platform)).rejects.toMatchObject({ code: 'other_sheet' });
   expect(await findBackupKey(platform)).toBeNull();
+});
+
+test('restoring beside a new vault shows the restored one', async () => {
+  const { platform } = await createSecondOwnerPhone();
+  await restoreBackup(platform, owner.backupKey);
+
+  expect(findActiveVault(await selectVaults(platform.database)).id).toBe(owner.vault.id);
 });
 
 test('restoring with the existing sheet adds this phone’s vault to that backup', async () => {
