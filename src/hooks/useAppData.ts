@@ -2,9 +2,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { usePlatform } from '../contexts/PlatformContext';
+import { selectBackupState } from '../db/backupState';
 import { selectKeptKits } from '../db/keptKits';
 import { selectSettings, updateSettings } from '../db/settings';
 import { selectVaults, updateDefaultVault } from '../db/vaults';
+import type { BackupState } from '../domain/backup';
 import type { KeptKit } from '../domain/kitRecords';
 import type { PlanStatus } from '../domain/plans';
 import type { Settings } from '../domain/settings';
@@ -18,6 +20,7 @@ export interface AppData {
   keptKits: KeptKit[];
   settings: Settings;
   plan: PlanStatus;
+  backup: BackupState;
   today: CalendarDate;
 }
 
@@ -35,6 +38,7 @@ export function useAppDataQuery({ isEnabled }: { isEnabled: boolean }): UseQuery
       keptKits: await selectKeptKits(database),
       settings: await selectSettings(database),
       plan: await getPlanStatus(database, clock.getNow()),
+      backup: await selectBackupState(database),
       today: toCalendarDate(clock.getNow()),
     }),
   });

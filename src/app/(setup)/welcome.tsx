@@ -6,6 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RestoreButton } from '../../components/backup/RestoreButton';
 import { Button } from '../../components/primitives/Button';
 import { Logo } from '../../components/primitives/Logo';
 import { BottomActions, Screen, ScrollContent } from '../../components/primitives/Screen';
@@ -13,6 +14,7 @@ import { Text } from '../../components/primitives/Text';
 import { OpenKitButtons } from '../../components/recipient/OpenKitButtons';
 import { FeatureList } from '../../components/primitives/FeatureList';
 import { SIZES, SPACING } from '../../constants/layout';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useResumeOpenedKit } from '../../hooks/useResume';
 
 const FEATURES = [
@@ -34,6 +36,7 @@ const FEATURES = [
 ];
 
 export default function WelcomeScreen(): ReactNode {
+  const isLargeText = useIsLargeText();
   useResumeOpenedKit();
   return (
     <Screen>
@@ -47,7 +50,7 @@ export default function WelcomeScreen(): ReactNode {
             </Text>
           </View>
         </View>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isLargeText ? 'title' : 'display'}>
           Your important papers, ready when your family needs them.
         </Text>
         <Text color="muted">Setting up takes under a minute.</Text>
@@ -59,9 +62,12 @@ export default function WelcomeScreen(): ReactNode {
             onPress={() => router.navigate('/onboarding')}
           />
           <OpenKitButtons variant="neutral" />
-          <Text variant="monoCaption" color="muted" isCentered>
-            No account needed
-          </Text>
+          <View>
+            <RestoreButton variant="text" />
+            <Text variant="monoCaption" color="muted" isCentered>
+              No account needed
+            </Text>
+          </View>
         </BottomActions>
       </ScrollContent>
     </Screen>

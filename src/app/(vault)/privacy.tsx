@@ -23,14 +23,15 @@ const PRIVACY_SECTIONS = [
     'The names of your vaults and of any kits you keep.',
     'Each document’s category, expiry date, review interval, file types and sizes, so that reminders work while the vault is locked.',
     'When things were added, changed, reviewed or backed up, and each kit’s ID, dates, size and counts.',
-    'Your settings, your plan and its store receipt.',
+    'Your settings, your plan and its store receipt, and whether your last backup worked.',
     'For a short time, a file on its way in or out. One chosen while the vault is locked is encrypted when you unlock. On Android, a shared copy is removed when you next open or lock the app, once ten minutes have passed.',
   ),
   createSection(
     'What can leave this phone',
     'Whatever you export, print or save. A kit file shows its vault’s name, its ID and its date without the card.',
     'If you buy or restore a plan, the store’s receipt goes to our server to be checked. We don’t keep it.',
-    'If you turn on backup, encrypted data goes to our server with a store token that tells us whose it is. We can see its size and when it was sent, and nothing inside it.',
+    'If you set up, restore or delete a backup, a store token goes to our server to tell us whose it is.',
+    'While backup is on, encrypted data goes with that token. We can see how many vaults it has, the size of each part and when it was sent, and nothing inside it. The key on your recovery sheet is never sent.',
     'An iPhone’s own backup includes Hearthfile’s data as described above, the unencrypted details too. Android’s backup includes none of it.',
   ),
   createSection(

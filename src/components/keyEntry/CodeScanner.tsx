@@ -14,7 +14,7 @@ import { Notice } from '../primitives/Notice';
 import { PermissionNotice } from '../primitives/PermissionNotice';
 import { Touchable } from '../primitives/Touchable';
 
-interface CodeScannerProps {
+export interface CodeScannerProps {
   /** Returns why the code is refused, or null to accept it and stop scanning. */
   onScan(text: string): ErrorDescription | null;
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { Vault } from '../../domain/vaults';
 import { useAppData } from '../../hooks/useAppData';
+import { RestoreButton } from '../backup/RestoreButton';
 import { Button } from '../primitives/Button';
 import { Screen, ScrollContent } from '../primitives/Screen';
 import { EmptyState } from '../primitives/States';
@@ -24,6 +25,7 @@ export function MissingKeyScreen({ vault }: { vault: Vault }): ReactNode {
           title="This vault’s key is missing"
           advice={`“${vault.name}” is on this phone, but the key that opens it is not. This can happen after moving to a new phone. Your documents can come back from a backup, or be read in a Family Kit.`}
         />
+        <RestoreButton variant="primary" />
         <OpenKitButtons variant="neutral" />
         {vaults.length > 1 && (
           <Button label="Switch vault" variant="neutral" onPress={() => setOpenModal('switch')} />

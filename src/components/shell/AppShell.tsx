@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useForegroundRefresh, useLockCleanup, useReminders } from '../../hooks/useAppEffects';
+import { useBackupRuns } from '../../hooks/useBackupRuns';
 import { hideSnackbar, useOverlayStore } from '../../store/overlayStore';
 import { PrivacyCover } from '../lock/PrivacyCover';
 import { UpgradeSheet } from '../plans/UpgradeSheet';
@@ -19,6 +20,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   useLockCleanup();
   useForegroundRefresh();
   useReminders();
+  useBackupRuns();
   const upgradeReason = useOverlayStore((state) => state.upgradeReason);
   const hasModal = useOverlayStore((state) => state.modalCount > 0);
 

@@ -1,10 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { usePlatform } from '../../contexts/PlatformContext';
 import type { Vault } from '../../domain/vaults';
 import { useAction } from '../../hooks/useAction';
 import { deleteVault } from '../../services/vaults/manageVaults';
+import { DeleteBackupCheckbox } from '../backup/DeleteBackupCheckbox';
 import { Dialog } from '../primitives/Dialog';
 import { TypedConfirmation } from './TypedConfirmation';
 
@@ -15,7 +16,8 @@ interface DeleteVaultDialogProps {
 
 export function DeleteVaultDialog({ vault, onClose }: DeleteVaultDialogProps): ReactNode {
   const platform = usePlatform();
-  const deletion = useAction(() => deleteVault(platform, vault), {
+  const [includesBackup, setIncludesBackup] = useState(false);
+  const deletion = useAction(() => deleteVault(platform, vault, { includesBackup }), {
     successMessage: 'Vault deleted',
     onSuccess: onClose,
   });
@@ -27,6 +29,11 @@ export function DeleteVaultDialog({ vault, onClose }: DeleteVaultDialogProps): R
       message="Its documents and messages will be removed from this phone for good. A Family Kit that you have already saved will still open."
       onClose={onClose}
     >
+      <DeleteBackupCheckbox
+        label="Also delete its backup"
+        isChecked={includesBackup}
+        onChange={setIncludesBackup}
+      />
       <TypedConfirmation
         confirmLabel="Delete vault"
         isBusy={deletion.isRunning}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
+import { BackupBanner } from '../../../components/backup/BackupRow';
 import { CategoryGrid } from '../../../components/home/CategoryGrid';
 import { ExpiringStrip } from '../../../components/home/ExpiringStrip';
 import { HomeHeader } from '../../../components/home/HomeHeader';
@@ -41,6 +42,7 @@ export default function VaultHomeScreen(): ReactNode {
             </RowGroup>
           )}
           <KitBanner overview={overview} />
+          <BackupBanner />
           {overview.expiringDocuments.length > 0 && (
             <>
               <SectionHeading title="Expiring soon" />

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import VaultIcon from 'lucide-react-native/icons/vault';
 import { useState, type ReactNode } from 'react';
 
+import { BackupRow } from '../../../components/backup/BackupRow';
 import { describePlan } from '../../../components/plans/describePlan';
 import { RowGroup } from '../../../components/primitives/Card';
 import { TabHeader } from '../../../components/primitives/Headers';
@@ -44,6 +45,7 @@ export default function SettingsScreen(): ReactNode {
             leading={<IconBox icon={VaultIcon} />}
             onPress={() => router.navigate('/vaults')}
           />
+          <BackupRow />
         </RowGroup>
         <SectionHeading title="Preferences" variant="overline" />
         <Preferences />

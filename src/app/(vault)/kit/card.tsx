@@ -1,9 +1,9 @@
-import FileDown from 'lucide-react-native/icons/file-down';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
 
 import { CardPreview } from '../../../components/familyKit/CardPreview';
 import { LatestKitScreen } from '../../../components/familyKit/LatestKitScreen';
+import { PrintButtons } from '../../../components/keyEntry/PrintButtons';
 import { Button } from '../../../components/primitives/Button';
 import { ConfirmDialog } from '../../../components/primitives/Dialog';
 import { navigateBack } from '../../../components/primitives/Headers';
@@ -54,14 +54,7 @@ function KitCardContent({ kit }: { kit: KitRecord }): ReactNode {
         advice="Give the card to someone you trust, or leave it with your will."
       />
       <BottomActions>
-        <Button label="Print" icon={Printer} isBusy={printing.isRunning} onPress={printing.run} />
-        <Button
-          label="Save as PDF"
-          icon={FileDown}
-          variant="neutral"
-          isBusy={saving.isRunning}
-          onPress={saving.run}
-        />
+        <PrintButtons printing={printing} saving={saving} />
         {kit.cardPrintedAt === null && (
           <Button
             label="I have already printed it"
