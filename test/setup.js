@@ -9,5 +9,11 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// The sheet's scroll view needs a native view handle, which the test renderer does not have.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: require('react-native').ScrollView,
+}));
 // The android preset has no RNCDatePicker native module, so the import throws.
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

@@ -17,7 +17,6 @@ import type { KeyStore } from '../../src/platform/storage';
 export interface PhoneState {
   unlockMethod: UnlockMethod;
   authenticationResult: AuthenticationResult;
-  promptCount: number;
   deniedPermissions: PermissionName[];
   requestedPermissions: PermissionName[];
   isOnline: boolean;
@@ -44,7 +43,6 @@ export function createPhoneStore(initialState: Partial<PhoneState> = {}): PhoneS
   return createStore<PhoneState>(() => ({
     unlockMethod: 'faceId',
     authenticationResult: 'success',
-    promptCount: 0,
     deniedPermissions: [],
     requestedPermissions: [],
     isOnline: true,
@@ -136,15 +134,14 @@ export function createDeviceStandIns(phone: PhoneStore): DeviceStandIns {
     authenticator: {
       getUnlockMethod: async () => getState().unlockMethod,
       async authenticate() {
-        const { unlockMethod, authenticationResult, promptCount } = getState();
-        setState({ promptCount: promptCount + 1 });
+        const { unlockMethod, authenticationResult } = getState();
         return unlockMethod === 'none' ? 'noPasscode' : authenticationResult;
       },
     },
     clipboard: { getText: async () => getState().clipboardText },
     clock: {
       getNow: () => new Date(Date.now() + getState().clockOffsetMs),
-      getElapsedMilliseconds: () => performance.now() + getState().elapsedOffsetMs,
+      getElapsedMilliseconds: () => Date.now() + getState().elapsedOffsetMs,
     },
     display: {
       blockCapture: async () => setState({ isCaptureBlocked: true }),

@@ -13,6 +13,9 @@ const FAKE_VIEWS = {
   QrScanner: (props) => <View testID="qr-scanner" {...props} />,
 };
 
+// renderRouter enables fake timers, under which the next test's set-up would never finish.
+afterEach(() => jest.useRealTimers());
+
 /** Lets pending promises and short timers finish. */
 export async function flushEffects() {
   await act(() => jest.advanceTimersByTimeAsync(100));
@@ -30,9 +33,16 @@ export async function renderApp(phone: TestPhone, path?: string) {
   await flushEffects();
 }
 
-/** Presses the control once it exists and is enabled. */
+/** Presses the control labelled `name` once it exists and is enabled. */
 export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  // Unlike findByRole, this ignores the text inside a control and is fast on a whole app's tree.
+  const control = await waitFor(() => {
+    const controls = screen.getAllByLabelText(name).filter(({ props }) => props.role === role);
+    expect(controls.length).toBe(1);
+    expect(controls[0]).toBeEnabled();
+    return controls[0];
+  });
+  fireEvent.press(control);
   await flushEffects();
 }
 
@@ -53,8 +63,4 @@ export async function scanCode(text: string) {
 export async function leaveApp(phone: TestPhone, durationSeconds: number) {
   await act(async () => simulateAbsence(phone.device, durationSeconds * 1000));
   await flushEffects();
-}
-
-export function waitForRemoval(text: string | RegExp) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }

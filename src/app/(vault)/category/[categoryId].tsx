@@ -95,6 +95,7 @@ function CategoryScreen({ category }: { category: CategoryId }): ReactNode {
       {documents.length > 0 && (
         <>
           <DocumentList
+            key={sortOrder}
             documents={documents}
             caption={caption}
             footer={hint}
