@@ -2,7 +2,7 @@ import { addDocument } from '../../../dev/sample/addRecords';
 import { addSampleMessage, buildKit } from '../../../test/phone/ownerActions';
 import { openKitAsRecipient } from '../../../test/phone/recipientActions';
 import { createJpegFile, createPdfFile } from '../../../test/phone/sampleFiles';
-import { createOwnerPhone, restartApp } from '../../../test/phone/testPhone';
+import { createOwnerPhone } from '../../../test/phone/testPhone';
 import { lockApp } from '../../store/sessionStore';
 import { createPageSource, findDocument } from '../documents/readDocuments';
 import { saveDraftValues } from '../drafts';
