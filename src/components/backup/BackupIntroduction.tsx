@@ -23,7 +23,7 @@ import { RestoreButton } from './RestoreButton';
 export function BackupIntroduction({ onDelete }: { onDelete(): void }): ReactNode {
   const platform = usePlatform();
   const { tier } = useAppData().plan;
-  const isPlanRequired = tier === 'free' && platform.billing.isPurchaseRequiredForToken;
+  const isPlanRequired = platform.billing.isPurchaseRequiredForToken;
   const [hasOtherSheet, setHasOtherSheet] = useState(false);
   const closeDialog = (): void => setHasOtherSheet(false);
 
@@ -75,11 +75,11 @@ export function BackupIntroduction({ onDelete }: { onDelete(): void }): ReactNod
       </Text>
       <FeatureList features={features} />
       <BottomActions>
-        {isPlanRequired ? (
-          <>
-            <Notice tone="primary" {...BACKUP_ERROR_DESCRIPTIONS.plan_required} />
-            <Button label="See plans" onPress={() => showUpgradeSheet('documents')} />
-          </>
+        {isPlanRequired && tier !== 'lifetime' && (
+          <Notice tone="primary" {...BACKUP_ERROR_DESCRIPTIONS.plan_required} />
+        )}
+        {isPlanRequired && tier === 'free' ? (
+          <Button label="See plans" onPress={() => showUpgradeSheet('documents')} />
         ) : (
           <Button
             label="Turn on backup"
