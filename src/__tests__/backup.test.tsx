@@ -14,11 +14,6 @@ import {
 } from '../../test/screens/renderApp';
 import { BackupError } from '../domain/backup';
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-
 let owner;
 let server;
 let documentId;

@@ -110,6 +110,17 @@ test.each([
   expect(screen.getByText('This is a backup recovery sheet')).toBeOnTheScreen();
 });
 
+test.each([
+  ['scanned', () => scanCode(formatQrPayload(owner.platform.crypto.createUuid(), OTHER_KEY))],
+  ['typed', () => submitTypedKey('0'.repeat(64))],
+])('the recipient flow accepts a %s card after refusing a sheet', async (_, enterCard) => {
+  await launchAndPress('Open a Family Kit');
+  await scanCode(formatSheetPayload(recoveryKey));
+  await enterCard();
+
+  expect(screen.getByRole('button', { name: 'Choose the file' })).toBeOnTheScreen();
+});
+
 describe('during a download', () => {
   let phone;
   let resumeDownload;
@@ -139,6 +150,13 @@ describe('during a download', () => {
     await finishDownload();
 
     expect(await selectVaults(phone.platform.database)).toEqual([]);
+  });
+
+  test('unlocking explains why the sheet is needed again', async () => {
+    await leaveApp(phone, 61);
+    await finishDownload();
+
+    expect(screen.getByText('Hearthfile locked during the restore')).toBeOnTheScreen();
   });
 
   test('the lock hides the screen and restores nothing', async () => {

@@ -25,9 +25,14 @@ export function RestoreFlow({ form, onChangeForm, onSuccess }: RestoreFlowProps)
   const { startRestore, fraction, failure } = useRestore(onSuccess);
 
   function enterKey(enteredKey: Uint8Array): void {
-    onChangeForm(EMPTY_SHEET_FORM);
+    onChangeForm({ ...EMPTY_SHEET_FORM, wasSubmitted: true });
     setBackupKey(enteredKey);
     startRestore(enteredKey);
+  }
+
+  function discardKey(): void {
+    onChangeForm(EMPTY_SHEET_FORM);
+    setBackupKey(null);
   }
 
   if (!backupKey)
@@ -60,13 +65,7 @@ export function RestoreFlow({ form, onChangeForm, onSuccess }: RestoreFlowProps)
         )}
         <BottomActions>
           {failure && <Button label="Try again" onPress={() => startRestore(backupKey)} />}
-          {failure && (
-            <Button
-              label="Use another sheet"
-              variant="neutral"
-              onPress={() => setBackupKey(null)}
-            />
-          )}
+          {failure && <Button label="Use another sheet" variant="neutral" onPress={discardKey} />}
           <Button label="Cancel" variant={failure ? 'text' : 'neutral'} onPress={navigateBack} />
         </BottomActions>
       </ScrollContent>

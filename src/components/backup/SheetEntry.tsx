@@ -8,6 +8,7 @@ import { describeKeyProblem } from '../keyEntry/KeyField';
 import { KeyFormScreen } from '../keyEntry/KeyFormScreen';
 import { ScanScreen } from '../keyEntry/ScanScreen';
 import { StackHeader } from '../primitives/Headers';
+import { Notice } from '../primitives/Notice';
 import { Text } from '../primitives/Text';
 
 const HEADER_TITLE = 'Restore a backup';
@@ -43,9 +44,11 @@ function describeTypedText(text: string): ErrorDescription {
 export interface SheetForm {
   isTyping: boolean;
   keyText: string;
+  /** True once a key has been entered. Only the lock then brings this form back. */
+  wasSubmitted: boolean;
 }
 
-export const EMPTY_SHEET_FORM: SheetForm = { isTyping: false, keyText: '' };
+export const EMPTY_SHEET_FORM: SheetForm = { isTyping: false, keyText: '', wasSubmitted: false };
 
 interface SheetEntryProps {
   form: SheetForm;
@@ -95,6 +98,12 @@ export function SheetEntry({ form, onChangeForm, onEnterKey }: SheetEntryProps):
         Scan your recovery sheet
       </Text>
       <Text color="muted">{`Use the same account with ${billing.storeName} as before. Backup then carries on for every vault on this phone.`}</Text>
+      {form.wasSubmitted && (
+        <Notice
+          title="Hearthfile locked during the restore"
+          advice="Scan the sheet again, and keep the app open until it finishes."
+        />
+      )}
     </ScanScreen>
   );
 }
