@@ -11,10 +11,14 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 2,
+  fullyParallel: true,
   reporter: 'list',
   use: {
     baseURL,
-    launchOptions: getLaunchOptions(),
+    launchOptions: getLaunchOptions(
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+    ),
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     actionTimeout: 20_000,

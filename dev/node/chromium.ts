@@ -16,6 +16,9 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function getLaunchOptions(): { executablePath: string; args: string[] } {
-  return { executablePath: findChromium(), args: ['--disable-quic'] };
+export function getLaunchOptions(...extraArgs: string[]): {
+  executablePath: string;
+  args: string[];
+} {
+  return { executablePath: findChromium(), args: ['--disable-quic', ...extraArgs] };
 }

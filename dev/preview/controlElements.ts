@@ -64,6 +64,7 @@ export function mountPanel(sections: Record<string, HTMLElement[]>): void {
     createElement('h2', {}, title),
     ...controls,
   ]);
+  document.getElementById('root')?.setAttribute('role', 'main');
   document.head.append(createElement('style', {}, PAGE_CSS));
   document.body.append(
     createElement('aside', { id: 'controls', ariaLabel: 'Preview controls' }, ...children),

@@ -10,15 +10,20 @@ import { getTextScale } from './textScale';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const PERMISSION_NAMES: PermissionName[] = ['camera', 'photos', 'notifications'];
 
+/** Never resolves, so that the control that called it stays disabled until the page has gone. */
+function restartApp(): Promise<never> {
+  return new Promise(() => location.assign('/'));
+}
+
 function restartWithSetting(name: string, value: string): void {
   sessionStorage.setItem(name, value);
-  location.assign('/');
+  void restartApp();
 }
 
 function createInstallControls(install: Install, platform: Platform): HTMLElement[] {
   async function loadVault(createVault: typeof createSampleVault): Promise<void> {
     await install.runBatch(() => createVault(platform));
-    simulateAbsence(install.phone, 0);
+    await restartApp();
   }
 
   return [
@@ -30,9 +35,7 @@ function createInstallControls(install: Install, platform: Platform): HTMLElemen
     ),
     createButton('Load the sample vault', () => loadVault(createSampleVault)),
     createButton('Load 2,000 documents', () => loadVault(createLargeVault)),
-    createButton('Uninstall and reinstall', () =>
-      install.eraseData().then(() => location.assign('/')),
-    ),
+    createButton('Uninstall and reinstall', () => install.eraseData().then(restartApp)),
   ];
 }
 

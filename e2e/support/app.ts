@@ -21,6 +21,7 @@ export async function openApp(context: BrowserContext) {
   await page.goto('/');
 
   const screen = page.locator('#root');
+  await screen.getByRole('button').first().waitFor();
   const controls = page.locator('#controls');
   // A dialog comes last in the page, so its button wins over one of the same name behind it.
   const getControl = (role, name: Name) => screen.getByRole(role, { name, exact: true }).last();
@@ -37,6 +38,10 @@ export async function openApp(context: BrowserContext) {
     fillField: (name: string, text: string) => getControl('textbox', name).fill(text),
     expectText: (text: Name) =>
       expect(screen.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+
+    async pressButtons(...names: Name[]) {
+      for (const name of names) await pressButton(name);
+    },
 
     async pickFiles(buttonName: Name, files: NamedBytes[]) {
       const [chooser] = await Promise.all([
@@ -74,8 +79,12 @@ export async function openApp(context: BrowserContext) {
 
 export type App = Awaited<ReturnType<typeof openApp>>;
 
-export const test = base.extend<{ app: App }>({
-  async app({ context }, provideFixture) {
+export const test = base.extend<{ app: App; textScale: number }>({
+  textScale: [1, { option: true }],
+  async app({ context, textScale }, provideFixture) {
+    await context.addInitScript(
+      `if (self === top) sessionStorage.setItem('textScale', ${textScale})`,
+    );
     const app = await openApp(context);
     await provideFixture(app);
     expect(app.problems).toEqual([]);

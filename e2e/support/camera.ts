@@ -3,22 +3,15 @@ import { writeFile } from 'node:fs/promises';
 
 import { chromium, type TestInfo } from '@playwright/test';
 
-import { getLaunchOptions } from '../../dev/node/chromium';
-
 /** Launches a browser whose camera shows a picture of the first page of `pdfBytes`. */
 export async function launchBrowserWithCamera(pdfBytes: Uint8Array, testInfo: TestInfo) {
   const videoPath = testInfo.outputPath('camera.mjpeg');
   const jpegOptions = ['-jpeg', '-singlefile', '-scale-to-x', '960', '-scale-to-y', '1358'];
   await writeFile(videoPath, execFileSync('pdftoppm', [...jpegOptions, '-'], { input: pdfBytes }));
 
-  const { executablePath, args } = getLaunchOptions();
+  const { launchOptions } = testInfo.project.use;
   return chromium.launch({
-    executablePath,
-    args: [
-      ...args,
-      '--use-fake-ui-for-media-stream',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${videoPath}`,
-    ],
+    ...launchOptions,
+    args: [...launchOptions.args, `--use-file-for-fake-video-capture=${videoPath}`],
   });
 }
