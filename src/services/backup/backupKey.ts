@@ -3,7 +3,7 @@ import { BackupError } from '../../domain/backup';
 import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/database';
 import { getSession } from '../../store/sessionStore';
-import { releaseKey, storeKey } from '../lock/keys';
+import { releaseKey, storeKeys } from '../lock/keys';
 
 /** Returns null when there is no key, the keystore has lost it or the app is locked. */
 export async function findBackupKey({ database }: Platform): Promise<Uint8Array | null> {
@@ -28,8 +28,13 @@ export async function replaceBackupKeyRef(transaction: SqlExecutor, keyRef: stri
 }
 
 export async function storeBackupKey(platform: Platform, backupKey: Uint8Array): Promise<void> {
-  await storeKey(platform, backupKey, async (transaction, keyRef) => {
-    await replaceBackupKeyRef(transaction, keyRef);
-    return [];
-  });
+  await storeKeys(platform, [
+    {
+      key: backupKey,
+      async insertRows(transaction, keyRef) {
+        await replaceBackupKeyRef(transaction, keyRef);
+        return [];
+      },
+    },
+  ]);
 }

@@ -2,36 +2,53 @@ import { Mutex } from 'async-mutex';
 
 import { deleteKeyRef, selectKeyRefs, upsertKeyRef } from '../../db/keystoreEntries';
 import type { Platform } from '../../platform';
+import type { CryptoProvider } from '../../platform/crypto';
 import type { SqlExecutor } from '../../platform/database';
 import { addSessionKey, removeSessionKey } from '../../store/sessionStore';
 import { encodeHex } from '../../utils/bytes';
 import { commitAndRemoveFiles } from '../commit';
 
 /** Keeps `deleteUnusedKeys` away from a key that is written but not yet committed. */
-export const keystoreMutex = new Mutex();
+const keystoreMutex = new Mutex();
+
+export interface NewKey {
+  key: Uint8Array;
+  /** Defaults to a new one. */
+  keyRef?: string;
+  /** Stores `keyRef`, and returns the paths that it makes obsolete. */
+  insertRows(transaction: SqlExecutor, keyRef: string): Promise<string[]>;
+}
+
+export function createKeyRef(crypto: CryptoProvider): string {
+  return `key.${crypto.createUuid()}`;
+}
 
 /**
- * Writes `key` to the keystore, then commits `insertRows`, which stores the new `keyRef` and returns
- * the paths that it makes obsolete. An interruption never leaves a row without its key.
+ * Writes every key to the keystore, then commits the rows of all of them in one transaction.
+ * An interruption never leaves a row without its key.
  */
-export async function storeKey(
-  platform: Platform,
-  key: Uint8Array,
-  insertRows: (transaction: SqlExecutor, keyRef: string) => Promise<string[]>,
-): Promise<string> {
+export async function storeKeys(platform: Platform, newKeys: readonly NewKey[]): Promise<void> {
   const { crypto, database, keyStore } = platform;
-  const keyRef = `key.${crypto.createUuid()}`;
+  const entries = newKeys.map((newKey) => ({ keyRef: createKeyRef(crypto), ...newKey }));
+
+  async function insertAllRows(transaction: SqlExecutor): Promise<string[]> {
+    const pathLists: string[][] = [];
+    for (const { keyRef, insertRows } of entries) {
+      await upsertKeyRef(transaction, { keyRef, isInUse: true });
+      pathLists.push(await insertRows(transaction, keyRef));
+    }
+    return pathLists.flat();
+  }
+
   try {
     await keystoreMutex.runExclusive(async () => {
-      await upsertKeyRef(database, { keyRef, isInUse: false });
-      await keyStore.setSecret(keyRef, encodeHex(key));
-      await commitAndRemoveFiles(platform, async (transaction) => {
-        await upsertKeyRef(transaction, { keyRef, isInUse: true });
-        return insertRows(transaction, keyRef);
-      });
+      for (const { keyRef, key } of entries) {
+        await upsertKeyRef(database, { keyRef, isInUse: false });
+        await keyStore.setSecret(keyRef, encodeHex(key));
+      }
+      await commitAndRemoveFiles(platform, insertAllRows);
     });
-    addSessionKey(keyRef, key);
-    return keyRef;
+    for (const { keyRef, key } of entries) addSessionKey(keyRef, key);
   } finally {
     await deleteUnusedKeys(platform);
   }

@@ -8,7 +8,7 @@ import { KEY_SIZE_BYTES } from '../../security/records';
 import { useOpenedKitStore } from '../../store/openedKitStore';
 import { assertFreeSpace, discardPaths } from '../../utils/streams';
 import { commitAndRemoveFiles } from '../commit';
-import { deleteUnusedKeys, releaseKey, storeKey } from '../lock/keys';
+import { deleteUnusedKeys, releaseKey, storeKeys } from '../lock/keys';
 import { ensureUnlocked } from '../lock/unlock';
 import { startOpeningKit, verifyKitFile } from './openKitFile';
 
@@ -39,10 +39,15 @@ export async function keepKit(
   try {
     await writeKitContainer(platform, { path, identity, key, zipChunks: zipSource.readChunks() });
     await openKit(platform, path, { kitId: identity.kitId, key });
-    await storeKey(platform, key, async (transaction, keyRef) => {
-      await insertKeptKit(transaction, { ...identity, id, keyRef, path });
-      return [];
-    });
+    await storeKeys(platform, [
+      {
+        key,
+        async insertRows(transaction, keyRef) {
+          await insertKeptKit(transaction, { ...identity, id, keyRef, path });
+          return [];
+        },
+      },
+    ]);
   } catch (error) {
     discardPaths(files, [path]);
     throw error;

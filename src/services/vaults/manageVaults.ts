@@ -24,7 +24,7 @@ import { deleteFromServer } from '../backup/account';
 import { runWithBackupStopped } from '../backup/backupQueue';
 import { deleteBackupRows } from '../backup/manageBackup';
 import { commitAndRemoveFiles } from '../commit';
-import { deleteUnusedKeys, releaseKey, storeKey } from '../lock/keys';
+import { createKeyRef, deleteUnusedKeys, releaseKey, storeKeys } from '../lock/keys';
 import { ensureUnlocked } from '../lock/unlock';
 import { assertPlanAllows } from '../plans/planLimits';
 import { deleteKeptKitRows } from '../recipient/keptKits';
@@ -43,12 +43,19 @@ export async function createVault(platform: Platform, form: VaultForm): Promise<
 
   const vault = { id: crypto.createUuid(), name, createdAt: clock.getNow().toISOString() };
   const key = crypto.getRandomBytes(KEY_SIZE_BYTES);
-  const keyRef = await storeKey(platform, key, async (transaction, newKeyRef) => {
-    await assertCanAddVault(transaction, clock.getNow());
-    await insertVault(transaction, { ...vault, keyRef: newKeyRef });
-    await updateDefaultVault(transaction, vault.id);
-    return [];
-  });
+  const keyRef = createKeyRef(crypto);
+  await storeKeys(platform, [
+    {
+      key,
+      keyRef,
+      async insertRows(transaction) {
+        await assertCanAddVault(transaction, clock.getNow());
+        await insertVault(transaction, { ...vault, keyRef });
+        await updateDefaultVault(transaction, vault.id);
+        return [];
+      },
+    },
+  ]);
   return { ...vault, keyRef, isDefault: true, key };
 }
 
