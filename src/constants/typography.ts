@@ -35,6 +35,17 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+/** As in both systems' own type ramps, text that is already large grows less. */
+const LARGE_VARIANT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.5,
+  heading: 1.7,
+};
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return LARGE_VARIANT_SCALES[variant] ?? MAX_FONT_SCALE;
+}
+
 /** Inputs set no line height, which misplaces the cursor on iOS, and draw their own focus border. */
 export const INPUT_TEXT_STYLE = {
   fontFamily: medium,

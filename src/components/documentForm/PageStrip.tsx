@@ -7,11 +7,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { countPdfs, type Page } from '../../domain/pages';
+import { useFontScale } from '../../hooks/useLayout';
 import { useVaultSnapshot } from '../../hooks/useVaultQueries';
 import { readThumbnailUri } from '../../services/documents/readDocuments';
 import { describeFiles } from '../documents/DocumentRow';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
+
+const SUMMARY_WIDTH = 120;
 
 function PageThumbnail({ page }: { page: Page }): ReactNode {
   const { colors } = useTheme();
@@ -40,8 +43,9 @@ interface PageStripProps {
 
 export function PageStrip({ pages, onSelect }: PageStripProps): ReactNode {
   const { colors } = useTheme();
+  const summaryWidth = SUMMARY_WIDTH * useFontScale();
   const summary = (
-    <View style={styles.summary}>
+    <View style={[styles.summary, { width: summaryWidth }]}>
       <Text variant="caption" color="muted">
         {describeFiles(pages.length, countPdfs(pages))}
       </Text>

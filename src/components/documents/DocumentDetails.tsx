@@ -18,10 +18,11 @@ interface DocumentDetailsProps {
     'category' | 'expiryDate' | 'lastReviewedAt' | 'originalLocation' | 'notes'
   >;
   badge?: ReactNode;
+  children?: ReactNode;
 }
 
 /** The panel below the pages, for the owner and the recipient alike. */
-export function DocumentDetails({ details, badge }: DocumentDetailsProps): ReactNode {
+export function DocumentDetails({ details, badge, children }: DocumentDetailsProps): ReactNode {
   const { today } = useAppData();
   const { category, expiryDate, lastReviewedAt, originalLocation, notes } = details;
   const reviewText = `Last reviewed ${formatTimestamp(lastReviewedAt)}`;
@@ -52,6 +53,7 @@ export function DocumentDetails({ details, badge }: DocumentDetailsProps): React
           <Text selectable>{notes}</Text>
         </Card>
       )}
+      {children}
     </ScrollView>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useVault } from '../../contexts/VaultContext';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { lockApp } from '../../store/sessionStore';
 import { formatCount } from '../../utils/format';
 import { HeaderBar } from '../primitives/Headers';
@@ -18,6 +19,7 @@ import { VaultSwitcher } from '../vaults/VaultSwitcher';
 export function HomeHeader({ documentCount }: { documentCount: number | undefined }): ReactNode {
   const { colors } = useTheme();
   const vault = useVault();
+  const isLargeText = useIsLargeText();
   const [openModal, setOpenModal] = useState<'switch' | 'create' | null>(null);
   const closeModal = (): void => setOpenModal(null);
   return (
@@ -35,7 +37,7 @@ export function HomeHeader({ documentCount }: { documentCount: number | undefine
         </View>
         <Text variant="caption" color="muted">
           {documentCount
-            ? `${formatCount(documentCount, 'document')}, encrypted on this phone`
+            ? `${formatCount(documentCount, 'document')}${isLargeText ? '' : ', encrypted on this phone'}`
             : 'Encrypted on this phone'}
         </Text>
       </Touchable>

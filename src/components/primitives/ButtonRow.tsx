@@ -2,21 +2,23 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { useIsLargeText } from '../../hooks/useLayout';
+import { useTextRelativeWidth } from '../../hooks/useLayout';
 
-/** Gives its children equal widths, or stacks them when the text is large. */
+const MIN_EQUAL_CELLS_WIDTH = 380;
+
+/** Gives its children equal widths where there is room, and otherwise their own, wrapping. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  const isLargeText = useIsLargeText();
-  if (isLargeText) return <View style={styles.stack}>{children}</View>;
+  const cellStyle =
+    useTextRelativeWidth() < MIN_EQUAL_CELLS_WIDTH ? styles.fittedCell : styles.equalCell;
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACING.small },
-  row: { flexDirection: 'row', gap: SPACING.small },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  equalCell: { flex: 1 },
+  fittedCell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -44,9 +44,9 @@ export function ChipGroup<Value>({
             aria-checked={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected ? selectedStyle : idleStyle]}
+            style={[styles.chip, isSelected ? [styles.selectedChip, selectedStyle] : idleStyle]}
           >
-            {isSelected && <Check size={16} color={colors.primary} />}
+            {isSelected && <Check size={14} strokeWidth={2.5} color={colors.primary} />}
             <Text variant="label" color={isSelected ? 'primary' : 'text'}>
               {option.label}
             </Text>
@@ -93,11 +93,15 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.tiny,
-    paddingHorizontal: 11,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 10,
     borderWidth: 1,
     borderRadius: RADII.chip,
   },
+  // The tick takes the padding's room, so that choosing a chip does not move the others.
+  selectedChip: { paddingHorizontal: 2 },
   track: { flexDirection: 'row', padding: 3, borderRadius: RADII.control },
   segment: {
     flexGrow: 1,

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.gap,
     paddingHorizontal: SPACING.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../../constants/colors';
-import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '../../constants/typography';
+import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '../../constants/typography';
 import { useTheme } from '../../contexts/ThemeContext';
 
 interface TextProps extends NativeTextProps {
@@ -21,7 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

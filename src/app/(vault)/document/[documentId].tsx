@@ -6,6 +6,7 @@ import Share from 'lucide-react-native/icons/share';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { DeleteDocumentDialog } from '../../../components/documents/DeleteDocumentDialog';
 import { DocumentDetails } from '../../../components/documents/DocumentDetails';
@@ -25,6 +26,7 @@ import type { VaultDocument } from '../../../domain/documents';
 import { getFreshness } from '../../../domain/freshness';
 import { useAction } from '../../../hooks/useAction';
 import { useAppData } from '../../../hooks/useAppData';
+import { useIsLargeText } from '../../../hooks/useLayout';
 import { useDocument } from '../../../hooks/useVaultQueries';
 import { markDocumentReviewed } from '../../../services/documents/editDocuments';
 import { createPageSource } from '../../../services/documents/readDocuments';
@@ -34,6 +36,7 @@ function DocumentScreen({ vaultDocument }: { vaultDocument: VaultDocument }): Re
   const platform = usePlatform();
   const { key } = useVault();
   const { today } = useAppData();
+  const isLargeText = useIsLargeText();
   const { id, title, pages } = vaultDocument;
   const [openModal, setOpenModal] = useState<'menu' | 'export' | 'delete' | null>(null);
   const closeModal = (): void => setOpenModal(null);
@@ -57,7 +60,7 @@ function DocumentScreen({ vaultDocument }: { vaultDocument: VaultDocument }): Re
       />
     </StackHeader>
   );
-  const footer = (
+  const buttons = (
     <ButtonRow>
       <Button label="Edit" icon={Pencil} variant="neutral" onPress={openForm} />
       <Button label="Mark reviewed" icon={Check} isCompact onPress={review.run} />
@@ -69,8 +72,9 @@ function DocumentScreen({ vaultDocument }: { vaultDocument: VaultDocument }): Re
     { label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setOpenModal('delete') },
   ];
 
+  // Large buttons scroll with the details, which leaves room for the pages.
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={isLargeText ? <View /> : buttons}>
       <PageViewer
         key={pages.map((page) => page.id).join()}
         files={sources}
@@ -81,7 +85,9 @@ function DocumentScreen({ vaultDocument }: { vaultDocument: VaultDocument }): Re
       <DocumentDetails
         details={vaultDocument}
         badge={<FreshnessBadge freshness={getFreshness(vaultDocument, today)} />}
-      />
+      >
+        {isLargeText && buttons}
+      </DocumentDetails>
       {openModal === 'menu' && (
         <ActionSheet title={title} actions={menuActions} onClose={closeModal} />
       )}
