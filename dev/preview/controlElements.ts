@@ -2,6 +2,8 @@
 
 const PAGE_CSS = `
   body { overflow: auto !important; background: #d5dae2; scrollbar-width: none }
+  #root svg { flex-shrink: 0 }
+  #root textarea { field-sizing: content }
   #controls { display: grid; gap: 8px; align-content: start; padding: 16px; font: 14px system-ui; color: #0b1220 }
   #controls h2 { margin: 8px 0 0; font-size: 14px }
   #controls label { display: flex; justify-content: space-between; align-items: center; gap: 12px }

@@ -1,6 +1,4 @@
-import type { Platform } from '../../src/platform';
 import type { PermissionName } from '../../src/platform/device';
-import { createLargeVault, createSampleVault } from '../sample/sampleVault';
 import { DEFAULT_AVAILABLE_BYTES } from '../stand-ins/memoryFileStore';
 import { simulateAbsence, type PhoneStore } from '../stand-ins/simulatedPhone';
 import { createButton, createCheckbox, createSelect, mountPanel } from './controlElements';
@@ -15,17 +13,12 @@ function restartApp(): Promise<never> {
   return new Promise(() => location.assign('/'));
 }
 
-function restartWithSetting(name: string, value: string): void {
+function restartWithSetting(name: string, value: string): Promise<never> {
   sessionStorage.setItem(name, value);
-  void restartApp();
+  return restartApp();
 }
 
-function createInstallControls(install: Install, platform: Platform): HTMLElement[] {
-  async function loadVault(createVault: typeof createSampleVault): Promise<void> {
-    await install.runBatch(() => createVault(platform));
-    await restartApp();
-  }
-
+function createInstallControls(install: Install): HTMLElement[] {
   return [
     createSelect(
       'Install',
@@ -33,8 +26,12 @@ function createInstallControls(install: Install, platform: Platform): HTMLElemen
       install.name,
       (name) => restartWithSetting('install', name),
     ),
-    createButton('Load the sample vault', () => loadVault(createSampleVault)),
-    createButton('Load 2,000 documents', () => loadVault(createLargeVault)),
+    createButton('Load the sample vault', () => restartWithSetting('sampleToLoad', 'small')),
+    createButton('Load 2,000 documents', () => restartWithSetting('sampleToLoad', 'large')),
+    createButton('Lose the keys', () => {
+      install.phone.setState({ secrets: {} });
+      return restartApp();
+    }),
     createButton('Uninstall and reinstall', () => install.eraseData().then(restartApp)),
   ];
 }
@@ -129,9 +126,9 @@ function createStoreControls({ phone }: Install): HTMLElement[] {
   ];
 }
 
-export function mountControls(install: Install, platform: Platform): void {
+export function mountControls(install: Install): void {
   mountPanel({
-    App: createInstallControls(install, platform),
+    App: createInstallControls(install),
     Phone: createPhoneControls(install),
     Time: createTimeControls(install),
     Store: createStoreControls(install),

@@ -3,6 +3,8 @@ import './installBrowserGlobals';
 import { QrScanner } from '../../src/native/QrScanner';
 import type { Platform } from '../../src/platform';
 import { registerApp } from '../../src/registerApp';
+import { prepareApp } from '../../src/services/prepareApp';
+import { createLargeVault, createSampleVault } from '../sample/sampleVault';
 import { getDevServerUrl } from '../serverUrl';
 import { createSimulatedPlatform } from '../stand-ins/simulatedPlatform';
 import { browserCrypto } from './browserCrypto';
@@ -15,8 +17,19 @@ import {
 } from './browserTransfer';
 import { mountControls } from './controls';
 import { IframePage } from './IframePage';
-import { openInstall } from './install';
+import { openInstall, type Install } from './install';
 import { applyTextScale } from './textScale';
+
+/** Runs before the app starts, so that no screen sees the sample half loaded. */
+async function loadRequestedSample(install: Install, platform: Platform): Promise<void> {
+  const sampleName = sessionStorage.getItem('sampleToLoad');
+  if (sampleName === null) return;
+  sessionStorage.removeItem('sampleToLoad');
+  const createVault = sampleName === 'large' ? createLargeVault : createSampleVault;
+  document.getElementById('root')?.append('Loading sample data…');
+  await prepareApp(platform);
+  await install.runBatch(() => createVault(platform)).catch(reportError);
+}
 
 async function startPreview(): Promise<void> {
   const install = await openInstall();
@@ -41,9 +54,10 @@ async function startPreview(): Promise<void> {
     phone.setState({ lifecycleState: document.hidden ? 'background' : 'active' }),
   );
 
+  await loadRequestedSample(install, platform);
   applyTextScale();
   registerApp(platform);
-  mountControls(install, platform);
+  mountControls(install);
 }
 
 void startPreview();

@@ -40,7 +40,7 @@ function findLayoutProblems() {
     const { width, height } = control.getBoundingClientRect();
     return Math.min(width, height) < 43.5;
   });
-  const overflowingTexts = findElements('[dir=auto]').filter((text) => {
+  const overflowingTexts = findElements('[dir=auto], [role=button]').filter((text) => {
     const { left, right } = text.getBoundingClientRect();
     const parent = text.parentElement.getBoundingClientRect();
     return (
