@@ -11,7 +11,7 @@ const TESTED_DISPLAYS = [
   { viewport: SMALL_PHONE, colorScheme: 'dark', textScale: 2 },
 ] as const;
 
-const PHOTOGRAPHED_DISPLAYS = [
+const SCREENSHOT_DISPLAYS = [
   ...TESTED_DISPLAYS,
   { viewport: STANDARD_PHONE, colorScheme: 'dark', textScale: 1 },
   { viewport: STANDARD_PHONE, colorScheme: 'light', textScale: 2 },
@@ -20,7 +20,7 @@ const PHOTOGRAPHED_DISPLAYS = [
 ] as const;
 
 /** `npm run screenshots` sets this. */
-const { SCREENSHOT_DIRECTORY } = process.env;
+const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY;
 
 /** Runs in the page. Lists controls smaller than a thumb, and text that sticks out sideways. */
 function findLayoutProblems() {
@@ -84,7 +84,7 @@ export function testScreens(
   visitScreens: (app: App, checkScreen: CheckScreen) => Promise<void>,
 ) {
   for (const { viewport, colorScheme, textScale } of SCREENSHOT_DIRECTORY
-    ? PHOTOGRAPHED_DISPLAYS
+    ? SCREENSHOT_DISPLAYS
     : TESTED_DISPLAYS) {
     const displayName = `${viewport.width}-${colorScheme}-${textScale * 100}`;
     test.describe(displayName, () => {
