@@ -26,8 +26,14 @@ export function SwipeToDelete({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openRowId, setOpenRowId] = useState<string | null>(null);
   const isOpen = openRowId === rowId;
+  const wasRecycledOpen = openRowId !== null && !isOpen;
 
-  useEffect(() => swipeableRef.current?.reset(), [rowId]);
+  useEffect(() => {
+    if (!wasRecycledOpen) return;
+    // reset skips the animation. Only close disables the tap gesture and calls onSwipeableClose.
+    swipeableRef.current?.reset();
+    swipeableRef.current?.close();
+  }, [wasRecycledOpen]);
 
   function requestDeletion(): void {
     swipeableRef.current?.close();

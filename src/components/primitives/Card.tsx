@@ -48,7 +48,9 @@ interface RowGroupCellProps {
 /** One row of a virtualised list. Consecutive cells look like one RowGroup. */
 export function RowGroupCell({ isFirst, isLast, children }: RowGroupCellProps): ReactNode {
   return (
-    <Card style={[styles.rows, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+    <Card
+      style={[styles.rows, styles.cell, !isFirst && styles.openTop, !isLast && styles.openBottom]}
+    >
       {!isFirst && <Divider inset={SPACING.card} />}
       {children}
     </Card>
@@ -58,6 +60,8 @@ export function RowGroupCell({ isFirst, isLast, children }: RowGroupCellProps): 
 const styles = StyleSheet.create({
   card: { padding: SPACING.card, borderWidth: 1, borderRadius: RADII.card },
   rows: { padding: 0, overflow: 'hidden' },
+  // Android resets a removed edge width to NaN, not to borderWidth, and clips the content by it.
+  cell: { borderTopWidth: 1, borderBottomWidth: 1 },
   openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });
