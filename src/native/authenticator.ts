@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 
 import type { Authenticator, UnlockMethod } from '../platform/device';
+import { waitUntilForeground } from './lifecycle';
 
 const CANCELLATION_ERRORS: LocalAuthenticationError[] = [
   'user_cancel',
@@ -29,6 +30,8 @@ export const authenticator: Authenticator = {
   getUnlockMethod,
 
   async authenticate(promptMessage) {
+    // Android drops a prompt from a stopped activity, and the library then refuses every later one.
+    await waitUntilForeground();
     // biometricsSecurityLevel keeps its default: 'strong' with a passcode crashes Android 9 and 10.
     const result = await authenticateAsync({ promptMessage });
     if (result.success) return 'success';

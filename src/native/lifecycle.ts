@@ -10,3 +10,15 @@ export const lifecycle: Lifecycle = {
     return () => subscription.remove();
   },
 };
+
+/** Resolves at once, unless the app is in the background. It then resolves when the app is active. */
+export async function waitUntilForeground(): Promise<void> {
+  if (AppState.currentState !== 'background') return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = lifecycle.subscribe((state) => {
+      if (state !== 'active') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -8,6 +8,7 @@ import {
 import { Platform } from 'react-native';
 
 import { authenticator } from '../authenticator';
+import { enterBackground, enterForeground } from './support/appState';
 
 jest.mock('expo-local-authentication', () => ({
   ...jest.requireActual('expo-local-authentication'),
@@ -60,4 +61,15 @@ test('reports a phone without a screen lock', async () => {
   authenticateAsync.mockResolvedValue({ success: false, error });
   getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
   expect(await authenticator.authenticate('Unlock')).toBe('noPasscode');
+});
+
+test('prompts only once the app has returned from the background', async () => {
+  authenticateAsync.mockClear().mockResolvedValue({ success: true });
+  enterBackground();
+  const authentication = authenticator.authenticate('Unlock');
+  await new Promise(setImmediate);
+  expect(authenticateAsync).not.toHaveBeenCalled();
+
+  enterForeground();
+  expect(await authentication).toBe('success');
 });
