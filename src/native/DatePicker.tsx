@@ -13,6 +13,12 @@ function InlineCalendar({
   accentColor,
   onChange,
 }: DatePickerProps): ReactElement {
+  // A tap on the selected day sends no event, so that day counts as chosen from the start.
+  const selectInitialDay = useEffectEvent(() => onChange(value));
+  useEffect(() => {
+    selectInitialDay();
+  }, []);
+
   return (
     <DateTimePicker
       mode="date"

@@ -30,6 +30,10 @@ describeOn('ios', () => {
     expect(screen.root.props.value).toEqual(INITIAL_DATE);
   });
 
+  test('reports the initial day when it opens', () => {
+    expect(props.onChange.mock.calls).toEqual([['2030-03-31']]);
+  });
+
   test('reports the local day and stays open', () => {
     fireEvent(screen.root, 'valueChange', {}, SELECTED_DATE);
     expect(props.onChange).toHaveBeenCalledWith('2032-02-29');
