@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { getDeliveredFiles } from '../../test/fakes/FakeSandboxedPage';
 import { addPdfDocument, damageDocument } from '../../test/phone/ownerActions';
@@ -80,6 +81,15 @@ test('exporting asks first, then shares the original bytes', async () => {
   await pressButton('Share');
 
   expect(owner.exportedFiles).toEqual([createPdfFile('Will')]);
+});
+
+test('a dialog announces its title to screen readers', async () => {
+  await renderApp(owner, `/document/${willId}`);
+  await pressButton('Export');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Export an unlocked copy?',
+  );
 });
 
 test('deleting from the viewer returns to an updated Vault Home', async () => {

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -31,8 +31,13 @@ export function Field({ label, error, hint, children }: FieldProps): ReactNode {
 
 export function FieldError({ message }: { message: string }): ReactNode {
   const { colors } = useTheme();
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.error}>
+    <View accessible role="alert" style={styles.error}>
       <CircleAlert size={16} color={colors.danger} />
       <Text variant="caption" color="danger" style={styles.errorText}>
         {message}

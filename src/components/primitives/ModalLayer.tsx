@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { registerModal } from '../../store/overlayStore';
 
@@ -29,6 +29,9 @@ export function ModalLayer({ accessibilityLabel, onClose, children }: ModalLayer
       unregisterModal();
     };
   }, []);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(accessibilityLabel);
+  }, [accessibilityLabel]);
 
   return (
     <Portal>

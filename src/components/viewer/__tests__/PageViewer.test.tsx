@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   FAKE_PDF_PASSWORD,
@@ -88,6 +89,15 @@ describe('a protected PDF', () => {
     submitPassword('incorrect');
     expect(screen.getByRole('alert')).toHaveTextContent(/That password is not right/);
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('incorrect');
+  });
+
+  test('announces an incorrect password to screen readers', async () => {
+    await renderViewer([protectedPdf]);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    submitPassword('incorrect');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect.stringContaining('That password is not right'),
+    );
   });
 
   test('opens with the correct password', async () => {
