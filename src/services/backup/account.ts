@@ -9,6 +9,11 @@ export interface BackupAccount {
   remoteVaults: RemoteVault[];
 }
 
+/** Returns null when the server has no committed backup of `vaultId`. */
+export function getRemoteVersion(remoteVaults: RemoteVault[], vaultId: string): string | null {
+  return remoteVaults.find(({ id }) => id === vaultId)?.indexVersion ?? null;
+}
+
 async function getStoreToken({ billing, network }: Platform): Promise<string | null> {
   if (!(await network.isOnline())) throw new BackupError('offline');
   try {

@@ -9,7 +9,12 @@ import type { Platform } from '../../platform';
 import type { SqlExecutor } from '../../platform/database';
 import { KEY_SIZE_BYTES } from '../../security/records';
 import { deleteUnusedKeys } from '../lock/keys';
-import { assertNoOtherSheet, deleteFromServer, openBackupAccount } from './account';
+import {
+  assertNoOtherSheet,
+  deleteFromServer,
+  getRemoteVersion,
+  openBackupAccount,
+} from './account';
 import { findBackupKey, releaseBackupKey, storeBackupKey } from './backupKey';
 import { runUntilLocked, runWithBackupStopped } from './backupQueue';
 
@@ -64,7 +69,7 @@ export function allowOverwrite(platform: Platform, replacedVaultId: string | nul
   return runWithBackupStopped(async () => {
     const { remoteVaults } = await openBackupAccount(platform);
     for (const vault of await selectVaults(database)) {
-      const indexVersion = remoteVaults.find(({ id }) => id === vault.id)?.indexVersion ?? null;
+      const indexVersion = getRemoteVersion(remoteVaults, vault.id);
       if (indexVersion !== null && vault.id !== replacedVaultId) continue;
       const backup = await selectVaultBackup(database, vault.id);
       await upsertVaultBackup(database, { ...backup, indexVersion, contentSha256: null });

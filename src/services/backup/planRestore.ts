@@ -3,9 +3,10 @@ import { selectVaults } from '../../db/vaults';
 import { BackupError } from '../../domain/backup';
 import type { UnlockedVault, Vault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
+import type { BackupClient } from '../../platform/backup';
 import { getSession } from '../../store/sessionStore';
-import { downloadVaultKeys, type BackupAccount } from './account';
-import type { VaultKey } from './backupCipher';
+import { downloadVaultKeys, getRemoteVersion, type BackupAccount } from './account';
+import { decryptRoot, type VaultKey } from './backupCipher';
 
 export interface RestorePlan {
   /** Absent from this phone, or unreadable here and older than the backup. */
@@ -18,37 +19,44 @@ export interface RestorePlan {
   otherSheetCount: number;
 }
 
+/** True when the vault's backup is one that this phone neither committed nor restored. */
+async function hasForeignCommit(
+  { crypto, database }: Platform,
+  client: BackupClient,
+  vault: VaultKey,
+  remoteVersion: string | null,
+): Promise<boolean> {
+  const { indexVersion, pendingCommitId } = await selectVaultBackup(database, vault.id);
+  if (remoteVersion === null || remoteVersion === indexVersion) return false;
+  return decryptRoot(crypto, vault, await client.getIndex(vault.id)).commitId !== pendingCommitId;
+}
+
 export async function planRestore(
   platform: Platform,
   account: BackupAccount,
   backupKey: Uint8Array,
 ): Promise<RestorePlan> {
-  const { database } = platform;
+  const { client, remoteVaults } = account;
   const { vaultKeys, otherSheetCount } = await downloadVaultKeys(platform, account, backupKey);
-  const localVaults = await selectVaults(database);
-  const plan: RestorePlan = {
-    vaultsToDownload: [],
-    vaultsToUnlock: [],
-    keptVaults: [],
-    otherSheetCount,
-  };
-  const remoteVersions = new Map(
-    account.remoteVaults.map(({ id, indexVersion }) => [id, indexVersion]),
-  );
-  const committedVaults = vaultKeys.filter(({ id }) => remoteVersions.get(id) !== null);
-  if (committedVaults.length === 0)
-    throw new BackupError(otherSheetCount > 0 ? 'wrong_sheet' : 'no_backup');
+  const localVaults = await selectVaults(platform.database);
+  const vaultsToDownload: VaultKey[] = [];
+  const vaultsToUnlock: UnlockedVault[] = [];
+  const keptVaults: Vault[] = [];
 
-  for (const { id, key } of committedVaults) {
-    const localVault = localVaults.find((vault) => vault.id === id);
-    const { indexVersion } = await selectVaultBackup(database, id);
-    if (localVault && getSession()?.keys.has(localVault.keyRef)) {
-      plan.keptVaults.push(localVault);
-    } else if (localVault && indexVersion === remoteVersions.get(id)) {
-      plan.vaultsToUnlock.push({ ...localVault, key });
+  for (const vault of vaultKeys) {
+    const localVault = localVaults.find(({ id }) => id === vault.id);
+    const remoteVersion = getRemoteVersion(remoteVaults, vault.id);
+    if (!localVault) {
+      if (remoteVersion !== null) vaultsToDownload.push(vault);
+    } else if (getSession()?.keys.has(localVault.keyRef)) {
+      keptVaults.push(localVault);
+    } else if (await hasForeignCommit(platform, client, vault, remoteVersion)) {
+      vaultsToDownload.push(vault);
     } else {
-      plan.vaultsToDownload.push({ id, key });
+      vaultsToUnlock.push({ ...localVault, key: vault.key });
     }
   }
-  return plan;
+  if (vaultsToDownload.length + vaultsToUnlock.length + keptVaults.length === 0)
+    throw new BackupError(otherSheetCount > 0 ? 'wrong_sheet' : 'no_backup');
+  return { vaultsToDownload, vaultsToUnlock, keptVaults, otherSheetCount };
 }

@@ -11,7 +11,7 @@ import type { Platform } from '../../platform';
 import { useBackupStore } from '../../store/backupStore';
 import { getSession } from '../../store/sessionStore';
 import { DamagedRecordError } from '../familyKit/kitContents';
-import { assertNoOtherSheet, openBackupAccount } from './account';
+import { assertNoOtherSheet, getRemoteVersion, openBackupAccount } from './account';
 import { getBackupKey } from './backupKey';
 import { queueBackupRun, runUntilLocked } from './backupQueue';
 import { backUpVault, type BackupRun } from './backUpVault';
@@ -41,8 +41,7 @@ async function assertNotDeleted(
   let isDeleted = false;
   for (const vault of vaults) {
     const backup = await selectVaultBackup(platform.database, vault.id);
-    const remoteVault = remoteVaults.find(({ id }) => id === vault.id);
-    if (backup.indexVersion === null || remoteVault?.indexVersion) continue;
+    if (backup.indexVersion === null || getRemoteVersion(remoteVaults, vault.id) !== null) continue;
     await upsertVaultBackup(platform.database, { ...backup, contentSha256: null });
     isDeleted = true;
   }

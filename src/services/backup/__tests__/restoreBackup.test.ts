@@ -7,12 +7,13 @@ import {
   restoreOnNextPhone,
 } from '../../../../test/backup/backupActions';
 import { setUpBackupServer } from '../../../../test/backup/setUpBackupServer';
-import { isBlobDownload, isBlobUpload } from '../../../../test/backup/startProxy';
+import { isBlobDownload, isBlobUpload, isCommit } from '../../../../test/backup/startProxy';
 import { addPdfDocument } from '../../../../test/phone/ownerActions';
 import { restartApp } from '../../../../test/phone/testPhone';
 import { StorageFullError } from '../../../platform/storage';
 import { lockApp } from '../../../store/sessionStore';
 import { CancelledError } from '../../../utils/scheduling';
+import { createVault } from '../../vaults/manageVaults';
 import { MAX_BLOB_BYTES } from '../format';
 import { restoreBackup } from '../restoreBackup';
 
@@ -145,6 +146,28 @@ describe('when the keystore has lost its keys', () => {
 
   test('a vault that is newer than its backup keeps its later documents', async () => {
     await addPdfDocument(owner, 'Passport');
+
+    expect(await listTitles(await restoreWithoutKeys())).toEqual(['Last will', 'Passport']);
+  });
+
+  test('later documents are kept when the response to the last commit was lost', async () => {
+    await addPdfDocument(owner, 'Pension');
+    context.proxy.getFault = (request) => (isCommit(request) ? 'dropResponse' : undefined);
+    await attemptBackup(owner);
+    await addPdfDocument(owner, 'Passport');
+
+    expect(await listTitles(await restoreWithoutKeys())).toEqual([
+      'Last will',
+      'Pension',
+      'Passport',
+    ]);
+  });
+
+  test('a vault whose first backup never finished gets its key back', async () => {
+    const vault = await createVault(owner.platform, { name: 'Arthur’s papers' });
+    await addPdfDocument({ ...owner, vault }, 'Passport');
+    context.proxy.getFault = (request) => (isBlobUpload(request) ? 'dropRequest' : undefined);
+    await attemptBackup(owner);
 
     expect(await listTitles(await restoreWithoutKeys())).toEqual(['Last will', 'Passport']);
   });
