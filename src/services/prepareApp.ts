@@ -3,7 +3,6 @@ import { selectReferencedPaths } from '../db/filePaths';
 import { migrateDatabase } from '../db/migrate';
 import type { Platform } from '../platform';
 import { PAGES_DIRECTORY } from '../security/pageFiles';
-import { useOpenedKitStore } from '../store/openedKitStore';
 import { discardPaths } from '../utils/streams';
 import {
   getStagingDirectory,
@@ -27,14 +26,14 @@ const MANAGED_DIRECTORIES = [
   SCRATCH_DIRECTORY,
 ];
 
+/** The entry point creates one Platform for each process. */
+const cleanedPlatforms = new WeakSet<Platform>();
+
 async function removeUnreferencedFiles({ database, files }: Platform): Promise<void> {
   const referencedPaths = new Set(await selectReferencedPaths(database));
   for (const { id } of await selectPendingImports(database)) {
     if (await readStagedFiles(files, id)) referencedPaths.add(getStagingDirectory(id));
   }
-  // Android can restart the activity while the process, and a kit that is open in it, lives on.
-  const openedKitPath = useOpenedKitStore.getState().filePath;
-  if (openedKitPath !== null) referencedPaths.add(openedKitPath);
 
   for (const directory of MANAGED_DIRECTORIES) {
     const paths = files.listDirectory(directory).map((name) => `${directory}/${name}`);
@@ -58,6 +57,11 @@ async function removePlaintextCaches(platform: Platform): Promise<void> {
 export async function prepareApp(platform: Platform): Promise<void> {
   await migrateDatabase(platform.database);
   await Promise.allSettled([recoverPendingPhotos(platform)]);
+
+  // Android can recreate the activity in a running process. Files without a row then belong to an
+  // open kit or an operation in progress.
+  if (cleanedPlatforms.has(platform)) return;
+  cleanedPlatforms.add(platform);
   await Promise.allSettled([
     removePlaintextCaches(platform),
     removeUnreferencedFiles(platform),

@@ -1,14 +1,21 @@
 import { createJpegFile, createLargePdfFile, createPdfFile } from '../../../test/phone/sampleFiles';
-import { CONVERTED_JPEG, createOwnerPhone, restartApp } from '../../../test/phone/testPhone';
+import {
+  CONVERTED_JPEG,
+  createOwnerPhone,
+  createTestPhone,
+  restartApp,
+} from '../../../test/phone/testPhone';
 import { selectPages } from '../../db/pages';
 import { StorageFullError } from '../../platform/storage';
-import { readPage } from '../../security/pageFiles';
+import { PAGES_DIRECTORY, readPage } from '../../security/pageFiles';
 import { collectBytes } from '../../utils/streams';
 import { moveDraftPage, removeDraftPage } from '../documents/draftPages';
 import { openNewDocumentDraft } from '../documents/editDocuments';
 import { importStagedPages } from '../documents/importPages';
 import { pickPages } from '../documents/stagePages';
+import { discardDraft } from '../drafts';
 import { prepareApp } from '../prepareApp';
+import { deleteVault } from '../vaults/manageVaults';
 
 const HEIC_FILE = {
   name: 'IMG_0001.jpeg',
@@ -26,9 +33,20 @@ beforeEach(async () => {
   draft = await openNewDocumentDraft(owner.platform, owner.vault, 'legal');
 });
 
-async function importFiles(chosenFiles, request = {}) {
+function stageFiles(chosenFiles, request = {}) {
   owner.chooseFiles.mockResolvedValue(chosenFiles);
-  await pickPages(owner.platform, draft.id, { source: 'files', replacedPageId: null, ...request });
+  return pickPages(owner.platform, draft.id, { source: 'files', replacedPageId: null, ...request });
+}
+
+/** Runs `task` each time a page file is written but its row is not yet committed. */
+function runAfterPageWrite(task) {
+  owner.files.syncFile = async (path) => {
+    if (path.startsWith(`${PAGES_DIRECTORY}/`)) await task();
+  };
+}
+
+async function importFiles(chosenFiles, request = {}) {
+  await stageFiles(chosenFiles, request);
   return importStagedPages(owner.platform, owner.vault, draft.id);
 }
 
@@ -144,8 +162,7 @@ test('removing an unsaved page deletes its file', async () => {
 });
 
 test('a staged file is imported after a restart', async () => {
-  owner.chooseFiles.mockResolvedValue([FRONT]);
-  await pickPages(owner.platform, draft.id, { source: 'photos', replacedPageId: null });
+  await stageFiles([FRONT], { source: 'photos' });
   const phone = await restartApp(owner);
   await importStagedPages(phone.platform, owner.vault, draft.id);
 
@@ -161,4 +178,39 @@ test('a photo chosen while Android had destroyed the app reaches its draft', asy
   await importStagedPages(phone.platform, owner.vault, draft.id);
 
   expect(await readPages(phone)).toEqual([FRONT.bytes]);
+});
+
+test('a camera page is imported after a kill that follows its conversion', async () => {
+  let diskAtKill;
+  runAfterPageWrite(() => (diskAtKill = owner.readDisk()));
+  await importFiles([FRONT], { source: 'camera' });
+  const phone = await createTestPhone({ disk: diskAtKill });
+  await importStagedPages(phone.platform, owner.vault, draft.id);
+
+  expect(await readPages(phone)).toEqual([CONVERTED_JPEG]);
+});
+
+test('an import keeps its pages when Android recreates the activity meanwhile', async () => {
+  runAfterPageWrite(() => prepareApp(owner.platform));
+  await importFiles([FRONT, BACK]);
+
+  expect(await readPages()).toEqual([FRONT.bytes, BACK.bytes]);
+});
+
+test('discarding the draft while a file is being copied leaves no file', async () => {
+  const { importFile } = owner.platform.pickers;
+  owner.platform.pickers.importFile = async (file, path) => {
+    await discardDraft(owner.platform, draft.id);
+    await importFile(file, path);
+  };
+  await stageFiles([FRONT]);
+
+  expect([...owner.files.contents.keys()]).toEqual([]);
+});
+
+test('deleting the vault removes its staged files', async () => {
+  await stageFiles([FRONT]);
+  await deleteVault(owner.platform, owner.vault);
+
+  expect([...owner.files.contents.keys()]).toEqual([]);
 });

@@ -55,6 +55,8 @@ async function convertImage(
   maxDimension: number | null,
 ): Promise<PreparedFile> {
   const jpegPath = `${path}-converted`;
+  // An import that was killed leaves this file, and the converter does not overwrite.
+  files.removePath(jpegPath);
   try {
     await imageConverter.convertToJpeg(path, jpegPath, maxDimension);
   } catch (error) {

@@ -79,6 +79,10 @@ async function stageFiles(
     await writeFile(platform.files, `${directory}/${FILE_LIST_NAME}`, [
       encodeUtf8(JSON.stringify(stagedFiles)),
     ]);
+    // The draft can be discarded during a slow copy.
+    const pendingImports = await selectPendingImports(platform.database);
+    if (!pendingImports.some(({ id }) => id === importId))
+      discardPaths(platform.files, [directory]);
   } catch (error) {
     discardPaths(platform.files, [directory]);
     throw error;

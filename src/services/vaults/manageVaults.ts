@@ -1,3 +1,4 @@
+import { selectDrafts } from '../../db/drafts';
 import { resetEntitlement } from '../../db/entitlement';
 import { selectVaultPaths } from '../../db/filePaths';
 import { selectKeptKits } from '../../db/keptKits';
@@ -24,6 +25,7 @@ import { deleteFromServer } from '../backup/account';
 import { runWithBackupStopped } from '../backup/backupQueue';
 import { deleteBackupRows } from '../backup/manageBackup';
 import { commitAndRemoveFiles } from '../commit';
+import { findStagingDirectory } from '../documents/stagePages';
 import { createKeyRef, deleteUnusedKeys, releaseKey, storeKeys } from '../lock/keys';
 import { ensureUnlocked } from '../lock/unlock';
 import { assertPlanAllows } from '../plans/planLimits';
@@ -70,6 +72,10 @@ export async function renameVault(
 /** Deletes a vault's rows, releases its key and returns the paths of its files. */
 export async function deleteVaultRows(transaction: SqlExecutor, vault: Vault): Promise<string[]> {
   const paths = await selectVaultPaths(transaction, vault.id);
+  for (const draft of await selectDrafts(transaction, vault.id)) {
+    const stagingDirectory = await findStagingDirectory(transaction, draft.id);
+    if (stagingDirectory !== null) paths.push(stagingDirectory);
+  }
   await deleteVaultRow(transaction, vault.id);
   await releaseKey(transaction, vault.keyRef);
   return paths;
