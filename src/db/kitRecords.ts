@@ -2,14 +2,17 @@ import type { KitRecord, VaultChange } from '../domain/kitRecords';
 import type { SqlExecutor } from '../platform/database';
 import { getSingleRow } from './rows';
 
+/** Every column but `vault_id` and `file_directory`. */
+export const KIT_COLUMNS = `
+  id, vault_name AS vaultName, built_at AS builtAt, doc_count AS docCount,
+  message_count AS messageCount, changes_since AS changesSince, stale_at AS staleAt,
+  file_sha256 AS fileSha256, file_size_bytes AS fileSizeBytes, key_cipher AS keyCipher,
+  file_save_status AS fileSaveStatus, card_printed_at AS cardPrintedAt, tested_at AS testedAt`;
+
 /** Returns the latest kit of each vault. */
 export function selectLatestKits(executor: SqlExecutor): Promise<KitRecord[]> {
   return executor.getRows(
-    `SELECT id, vault_id AS vaultId, vault_name AS vaultName, built_at AS builtAt,
-       doc_count AS docCount, message_count AS messageCount, changes_since AS changesSince,
-       stale_at AS staleAt, file_sha256 AS fileSha256, file_size_bytes AS fileSizeBytes,
-       file_directory AS fileDirectory, key_cipher AS keyCipher,
-       file_save_status AS fileSaveStatus, card_printed_at AS cardPrintedAt, tested_at AS testedAt
+    `SELECT ${KIT_COLUMNS}, vault_id AS vaultId, file_directory AS fileDirectory
      FROM kit_records WHERE key_cipher IS NOT NULL`,
   );
 }

@@ -3,6 +3,7 @@ import type { KitRecord } from '../domain/kitRecords';
 import { getTotalSize, type Page } from '../domain/pages';
 import type { SqlExecutor } from '../platform/database';
 import { selectDocuments, upsertDocument, type DocumentRow } from './documents';
+import { KIT_COLUMNS } from './kitRecords';
 import { selectMessages, upsertMessage, type MessageRow } from './messages';
 import { replacePages, selectVaultPages } from './pages';
 
@@ -56,11 +57,7 @@ export async function selectVaultRows(
       await selectMessages(transaction, vaultId),
     ),
     kits: await transaction.getRows(
-      `SELECT id, vault_name AS vaultName, built_at AS builtAt, doc_count AS docCount,
-         message_count AS messageCount, changes_since AS changesSince, stale_at AS staleAt,
-         file_sha256 AS fileSha256, file_size_bytes AS fileSizeBytes, key_cipher AS keyCipher,
-         file_save_status AS fileSaveStatus, card_printed_at AS cardPrintedAt, tested_at AS testedAt
-       FROM kit_records WHERE vault_id = ? ORDER BY rowid`,
+      `SELECT ${KIT_COLUMNS} FROM kit_records WHERE vault_id = ? ORDER BY rowid`,
       [vaultId],
     ),
   };
@@ -130,12 +127,4 @@ export async function insertVaultRows(
   for (const row of documents) await insertDocumentRow(transaction, vaultId, row);
   for (const row of messages) await insertMessageRow(transaction, vaultId, row);
   for (const row of kits) await insertKitRow(transaction, vaultId, row);
-}
-
-export function updateVaultKeyRef(
-  transaction: SqlExecutor,
-  vaultId: string,
-  keyRef: string,
-): Promise<void> {
-  return transaction.runStatement('UPDATE vaults SET key_ref = ? WHERE id = ?', [keyRef, vaultId]);
 }

@@ -24,11 +24,19 @@ export function updateVaultName(
   return executor.runStatement('UPDATE vaults SET name = ? WHERE id = ?', [name, vaultId]);
 }
 
+export function updateVaultKeyRef(
+  executor: SqlExecutor,
+  vaultId: string,
+  keyRef: string,
+): Promise<void> {
+  return executor.runStatement('UPDATE vaults SET key_ref = ? WHERE id = ?', [keyRef, vaultId]);
+}
+
 export function updateDefaultVault(executor: SqlExecutor, vaultId: string): Promise<void> {
   return executor.runStatement('UPDATE vaults SET is_default = (id = ?)', [vaultId]);
 }
 
-/** Every row of the vault goes with it. */
+/** The deletion cascades to every row of the vault. */
 export function deleteVaultRow(executor: SqlExecutor, vaultId: string): Promise<void> {
   return executor.runStatement('DELETE FROM vaults WHERE id = ?', [vaultId]);
 }

@@ -55,7 +55,7 @@ export function getAgeLimitDate(kit: Pick<KitRecord, 'builtAt'>): CalendarDate {
   return addCalendarDays(kit.builtAt.slice(0, 10), STALE_AGE_DAYS);
 }
 
-export function isKitStale(kit: KitRecord, today: CalendarDate): boolean {
+function isKitStale(kit: KitRecord, today: CalendarDate): boolean {
   return kit.staleAt !== null || today >= getAgeLimitDate(kit);
 }
 

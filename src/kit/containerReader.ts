@@ -1,6 +1,6 @@
 import { IV_SIZE_BYTES, TAG_SIZE_BYTES } from '../security/records';
 import { yieldIfDue } from '../utils/scheduling';
-import { CHUNK_SIZE_BYTES, getFileSize, type ByteSource } from '../utils/streams';
+import { CHUNK_SIZE_BYTES, getFileSize, readFileRange, type ByteSource } from '../utils/streams';
 import type { KitCard } from './card';
 import type { KitPlatform } from './container';
 import { createContentError, KitError } from './errors';
@@ -38,24 +38,19 @@ export async function* readRangeChunks(
   }
 }
 
-/** Opens the file for this read alone, so that an abandoned stream leaks no handle. */
-function readFileRange(
+/** Holds no handle between reads, so that an abandoned stream leaks none. */
+function readExactRange(
   files: KitPlatform['files'],
   path: string,
   offset: number,
   length: number,
 ): Uint8Array {
-  const reader = files.openReader(path);
-  try {
-    const bytes = reader.read(offset, length);
-    if (bytes.length === length) return bytes;
-    throw new KitError(
-      { code: 'read_failed' },
-      `Expected ${length} bytes: offset=${offset} actual=${bytes.length}`,
-    );
-  } finally {
-    reader.close();
-  }
+  const bytes = readFileRange(files, path, offset, length);
+  if (bytes.length === length) return bytes;
+  throw new KitError(
+    { code: 'read_failed' },
+    `Expected ${length} bytes: offset=${offset} actual=${bytes.length}`,
+  );
 }
 
 function createPlaintextReader(
@@ -107,7 +102,7 @@ export function openContainer(
 ): KitContainer {
   const fileSizeBytes = getFileSize(files, path);
   const startLength = Math.min(fileSizeBytes, MAGIC_SIZE_BYTES + MAX_HEADER_SIZE_BYTES);
-  const header = parseHeader(readFileRange(files, path, 0, startLength));
+  const header = parseHeader(readExactRange(files, path, 0, startLength));
   const ciphertextOffset = MAGIC_SIZE_BYTES + header.bytes.length;
   const tagOffset = fileSizeBytes - TAG_SIZE_BYTES;
   const sizeBytes = tagOffset - ciphertextOffset;
@@ -120,7 +115,7 @@ export function openContainer(
 
   const ciphertext: RangeReader = {
     sizeBytes,
-    readRange: (offset, length) => readFileRange(files, path, ciphertextOffset + offset, length),
+    readRange: (offset, length) => readExactRange(files, path, ciphertextOffset + offset, length),
   };
   const zipReader = createPlaintextReader(crypto, card.key, header.iv, ciphertext);
   assertKeyMatches(zipReader, card, header.identity);
@@ -133,7 +128,7 @@ export function openContainer(
     for await (const chunk of readRangeChunks(ciphertext, 0, sizeBytes)) {
       yield decryptor.update(chunk);
     }
-    if (!decryptor.verifyTag(readFileRange(files, path, tagOffset, TAG_SIZE_BYTES))) {
+    if (!decryptor.verifyTag(readExactRange(files, path, tagOffset, TAG_SIZE_BYTES))) {
       throw createContentError('The GCM tag does not match');
     }
   }

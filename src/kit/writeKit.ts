@@ -1,3 +1,4 @@
+import { getTotalSize } from '../domain/pages';
 import { throwIfAborted } from '../utils/scheduling';
 import { discardPaths, type ByteStream } from '../utils/streams';
 import { writeKitContainer, type KitPlatform, type KitTarget, type WrittenKit } from './container';
@@ -31,9 +32,7 @@ async function* observeChunks(
 
 /** Returns documents whose pages check `signal` and report progress as they are read. */
 function observeDocuments({ contents, signal, onProgress }: WriteKitOptions): KitDocument[] {
-  const totalBytes = contents.documents
-    .flatMap((document) => document.pages)
-    .reduce((sum, page) => sum + page.sizeBytes, 0);
+  const totalBytes = getTotalSize(contents.documents.flatMap((document) => document.pages));
   let readBytes = 0;
 
   return contents.documents.map((document, documentIndex) => ({

@@ -6,11 +6,10 @@ import { DecryptionError } from '../security/records';
 import { formatByteSize } from '../utils/format';
 import { CancelledError } from '../utils/scheduling';
 import { BACKUP_ERROR_DESCRIPTIONS } from './backup/errorDescriptions';
-import { RecordNotFoundError } from './drafts';
 import { UnbuildableVaultError } from './familyKit/buildFamilyKit';
 import { KitFileMissingError, SavedCopyMismatchError } from './familyKit/handOver';
-import { DamagedRecordError } from './familyKit/kitContents';
 import { AuthenticationError } from './lock/unlock';
+import { DamagedRecordError, RecordNotFoundError } from './recordErrors';
 
 /** What happened and what to do next, in the user's words. */
 export interface ErrorDescription {

@@ -15,12 +15,6 @@ import { createRowCipher } from '../security/records';
 import { commitAndRemoveFiles } from './commit';
 import { findStagingDirectory } from './documents/stagePages';
 
-export class RecordNotFoundError extends Error {
-  constructor(kind: RecordKind, recordId: string) {
-    super(`The active vault has no such record: kind=${kind} recordId=${recordId}`);
-  }
-}
-
 interface DraftRequest<Form> {
   kind: RecordKind;
   /** The record to edit, or null for a new one. */

@@ -13,8 +13,9 @@ import type { CryptoProvider } from '../platform/crypto';
 import { createRowCipher } from '../security/records';
 import { mapWithYield } from '../utils/scheduling';
 import { commitAndRemoveFiles, recordChange } from './commit';
-import { openDraft, RecordNotFoundError } from './drafts';
+import { openDraft } from './drafts';
 import { assertPlanAllows } from './plans/planLimits';
+import { RecordNotFoundError } from './recordErrors';
 
 export function encryptMessageText(
   crypto: CryptoProvider,

@@ -1,7 +1,7 @@
 // The entry point installs the global Buffer; on a phone its base64 codec is native.
 
 /** Returns a Buffer that shares the memory of `bytes`. */
-export function toBuffer(bytes: Uint8Array): Buffer {
+function toBuffer(bytes: Uint8Array): Buffer {
   return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 

@@ -28,6 +28,21 @@ export async function* readFileChunks(files: FileStore, path: string): AsyncGene
   }
 }
 
+/** Opens the file for this read alone. Returns fewer than `length` bytes only at its end. */
+export function readFileRange(
+  files: FileStore,
+  path: string,
+  offset: number,
+  length: number,
+): Uint8Array {
+  const reader = files.openReader(path);
+  try {
+    return reader.read(offset, length);
+  } finally {
+    reader.close();
+  }
+}
+
 export function getFileSize(files: FileStore, path: string): number {
   const reader = files.openReader(path);
   reader.close();

@@ -89,7 +89,7 @@ describe('a rebuild', () => {
     await expectPreviousKitOnly();
   });
 
-  test('that meets a damaged page names its document and leaves the previous kit', async () => {
+  test('that reads a damaged page names its document and leaves the previous kit', async () => {
     await damageDocument(owner, documentId);
 
     await expect(buildKit(owner)).rejects.toMatchObject({ record: { title: 'Will' } });

@@ -88,7 +88,7 @@ test('an opened and kept kit stores neither its content nor its card', async () 
   expect(Object.values(owner.device.getState().secrets)).not.toContain(builtKit.keyText);
 });
 
-test('a lock while the folder picker is open stops the export unless the owner unlocks', async () => {
+test('a lock while the directory picker is open stops the export unless the owner unlocks', async () => {
   const { pickDirectory } = platform.exporter;
   owner.device.setState({ authenticationResult: 'cancelled' });
   platform.exporter.pickDirectory = () => pickDirectory().finally(() => lockApp('timeout'));

@@ -73,7 +73,7 @@ export async function deleteFromServer(
   try {
     await sendDeletion(platform.backupApi.createClient(accountToken));
   } catch (error) {
-    // The server forgets an accepted token only when it deletes that owner's whole backup.
+    // The server refuses a once-accepted token only after deleting that owner's whole backup.
     const isAlreadyDeleted = storeToken === null && hasBackupErrorCode(error, 'refused');
     if (!isAlreadyDeleted) throw error;
   }

@@ -1,6 +1,6 @@
 import { upsertVaultBackup } from '../../db/backupState';
-import { insertVaultRows, updateVaultKeyRef } from '../../db/vaultRows';
-import { insertVault, selectVaults, updateDefaultVault } from '../../db/vaults';
+import { insertVaultRows } from '../../db/vaultRows';
+import { insertVault, selectVaults, updateDefaultVault, updateVaultKeyRef } from '../../db/vaults';
 import { findActiveVault, type UnlockedVault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
 import { releaseKey, storeKeys, type NewKey } from '../lock/keys';
@@ -41,7 +41,7 @@ function createUnlockEntry(vault: UnlockedVault): NewKey {
   };
 }
 
-function createFinalEntry(backupKey: Uint8Array, shownVaultId: string | undefined): NewKey {
+function createBackupKeyEntry(backupKey: Uint8Array, shownVaultId: string | undefined): NewKey {
   return {
     key: backupKey,
     async insertRows(transaction, keyRef) {
@@ -66,6 +66,6 @@ export async function commitRestore(
   await storeKeys(platform, [
     ...downloadedVaults.map(createDownloadEntry),
     ...unlockedVaults.map(createUnlockEntry),
-    createFinalEntry(backupKey, shownVault?.id),
+    createBackupKeyEntry(backupKey, shownVault?.id),
   ]);
 }

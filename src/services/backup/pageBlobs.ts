@@ -1,4 +1,4 @@
-// A page travels as consecutive slices of its encrypted file, which one tag authenticates.
+// A page is stored as consecutive slices of its encrypted file, which one tag authenticates.
 import type { Page } from '../../domain/pages';
 import type { Platform } from '../../platform';
 import type { BackupClient } from '../../platform/backup';
@@ -6,7 +6,7 @@ import type { CryptoProvider } from '../../platform/crypto';
 import { readPage } from '../../security/pageFiles';
 import { TAG_SIZE_BYTES } from '../../security/records';
 import { encodeUtf8 } from '../../utils/bytes';
-import { writeFile } from '../../utils/streams';
+import { readFileRange, writeFile } from '../../utils/streams';
 import { deriveBlobId, type VaultKey } from './backupCipher';
 import { MAX_BLOB_BYTES } from './format';
 import type { BlobSource } from './uploadBlobs';
@@ -37,13 +37,7 @@ export function listPageBlobs(
     async readBytes() {
       verification ??= verifyPage(platform, vault, page).catch(onVerificationError);
       await verification;
-      const offset = index * MAX_BLOB_BYTES;
-      const reader = platform.files.openReader(page.path);
-      try {
-        return reader.read(offset, Math.min(MAX_BLOB_BYTES, reader.sizeBytes - offset));
-      } finally {
-        reader.close();
-      }
+      return readFileRange(platform.files, page.path, index * MAX_BLOB_BYTES, MAX_BLOB_BYTES);
     },
   }));
 }

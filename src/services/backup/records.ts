@@ -8,8 +8,8 @@ import { decodeHex, encodeHex } from '../../utils/bytes';
 import { mapWithYield, yieldIfDue } from '../../utils/scheduling';
 import { decryptDocument, encryptDocumentText } from '../documents/documentCipher';
 import { decryptKitKey, encryptKitKey } from '../familyKit/kitCard';
-import { DamagedRecordError } from '../familyKit/kitContents';
 import { decryptMessage, encryptMessageText } from '../messages';
+import { DamagedRecordError } from '../recordErrors';
 import type { VaultKey } from './backupCipher';
 import type { BackupRecord, DocumentRecord } from './format';
 

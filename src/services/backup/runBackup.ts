@@ -10,7 +10,7 @@ import type { Vault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
 import { useBackupStore } from '../../store/backupStore';
 import { getSession } from '../../store/sessionStore';
-import { DamagedRecordError } from '../familyKit/kitContents';
+import { DamagedRecordError } from '../recordErrors';
 import { assertNoOtherSheet, getRemoteVersion, openBackupAccount } from './account';
 import { getBackupKey } from './backupKey';
 import { queueBackupRun, runUntilLocked } from './backupQueue';
@@ -33,8 +33,8 @@ function getErrorCode(error: unknown): BackupErrorCode {
   return error instanceof BackupError ? error.code : 'unexpected';
 }
 
-/** A backup that was deleted elsewhere is not created again until the owner asks. */
-async function assertNotDeleted(
+/** Marks each backup that was deleted elsewhere, and throws so that it is not created again unasked. */
+async function checkForDeletedBackups(
   { platform, remoteVaults }: BackupRun,
   vaults: Vault[],
 ): Promise<void> {
@@ -53,7 +53,7 @@ async function backUpVaults(platform: Platform, signal: AbortSignal): Promise<Ru
   const account = await openBackupAccount(platform, signal);
   const run = { ...account, platform, backupKey };
   const vaults = await selectVaults(platform.database);
-  await assertNotDeleted(run, vaults);
+  await checkForDeletedBackups(run, vaults);
   await assertNoOtherSheet(platform, account, backupKey);
 
   let failure: RunFailure | null = null;

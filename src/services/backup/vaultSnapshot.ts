@@ -2,7 +2,7 @@ import { selectVaultRows, type FullDocumentRow } from '../../db/vaultRows';
 import type { Platform } from '../../platform';
 import { DecryptionError } from '../../security/records';
 import { mapWithYield } from '../../utils/scheduling';
-import { DamagedRecordError } from '../familyKit/kitContents';
+import { DamagedRecordError } from '../recordErrors';
 import type { VaultKey } from './backupCipher';
 import { listPageBlobs } from './pageBlobs';
 import { listRecordBlobs } from './recordBlobs';

@@ -20,8 +20,9 @@ import { getRemovedPaths, getTotalSize, type Page } from '../../domain/pages';
 import type { UnlockedVault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
 import { commitAndRemoveFiles, recordChange } from '../commit';
-import { deleteDraftRows, openDraft, RecordNotFoundError } from '../drafts';
+import { deleteDraftRows, openDraft } from '../drafts';
 import { assertPlanAllows } from '../plans/planLimits';
+import { RecordNotFoundError } from '../recordErrors';
 import { encryptDocumentText } from './documentCipher';
 import { findDocument } from './readDocuments';
 

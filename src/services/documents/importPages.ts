@@ -7,9 +7,9 @@ import { detectFileType, SIGNATURE_WINDOW_BYTES } from '../../domain/fileTypes';
 import { MAX_PAGE_SIZE_BYTES, type Page, type PageMimeType } from '../../domain/pages';
 import type { UnlockedVault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
-import { StorageFullError, type FileStore } from '../../platform/storage';
+import { StorageFullError } from '../../platform/storage';
 import { writePage } from '../../security/pageFiles';
-import { discardPaths, getFileSize, readFileChunks } from '../../utils/streams';
+import { discardPaths, getFileSize, readFileChunks, readFileRange } from '../../utils/streams';
 import { commitAndRemoveFiles } from '../commit';
 import { editDraftPages } from './draftPages';
 import {
@@ -40,15 +40,6 @@ type PreparedFile = { path: string; mimeType: PageMimeType } | { reason: Rejecti
 /** A form that remounts after a lock can ask for an import that is still running. */
 const importMutex = new Mutex();
 
-function readLeadingBytes(files: FileStore, path: string): Uint8Array {
-  const reader = files.openReader(path);
-  try {
-    return reader.read(0, SIGNATURE_WINDOW_BYTES);
-  } finally {
-    reader.close();
-  }
-}
-
 async function convertImage(
   { files, imageConverter }: Platform,
   path: string,
@@ -75,7 +66,7 @@ async function prepareFile(
   const sizeBytes = getFileSize(platform.files, path);
   if (sizeBytes === 0) return { reason: 'empty' };
   if (sizeBytes > MAX_PAGE_SIZE_BYTES) return { reason: 'tooLarge' };
-  const mimeType = detectFileType(readLeadingBytes(platform.files, path));
+  const mimeType = detectFileType(readFileRange(platform.files, path, 0, SIGNATURE_WINDOW_BYTES));
   if (mimeType === null) return { reason: 'unsupported' };
   if (source === 'camera') return convertImage(platform, path, MAX_CAMERA_DIMENSION_PX);
   return mimeType === 'image/heif' ? convertImage(platform, path, null) : { path, mimeType };

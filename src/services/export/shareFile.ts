@@ -1,6 +1,5 @@
 import type { Platform } from '../../platform';
 import { TEMPORARY_DIRECTORY } from '../../platform/storage';
-
 import { assertFreeSpace, discardPaths, writeFile } from '../../utils/streams';
 import { ensureUnlocked } from '../lock/unlock';
 import type { ExportAccess, ExportFile } from './exportFiles';

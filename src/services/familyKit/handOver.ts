@@ -22,7 +22,7 @@ export class KitFileMissingError extends Error {
   }
 }
 
-/** Does nothing when `kitId` is not the latest kit of a vault. */
+/** Returns false, and changes nothing, when `kitId` is not the latest kit of a vault. */
 function editLatestKit(
   database: Database,
   kitId: string,

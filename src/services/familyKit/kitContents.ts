@@ -1,6 +1,5 @@
 import { CATEGORY_IDS, type CategoryId } from '../../domain/categories';
 import type { VaultDocument } from '../../domain/documents';
-import type { RecordKind } from '../../domain/drafts';
 import type { Page } from '../../domain/pages';
 import type { UnlockedVault } from '../../domain/vaults';
 import type { KitContents, KitDocument } from '../../kit/contents';
@@ -10,30 +9,19 @@ import { readPage } from '../../security/pageFiles';
 import { DecryptionError } from '../../security/records';
 import { listDocuments } from '../documents/readDocuments';
 import { listMessages } from '../messages';
-
-export class DamagedRecordError extends Error {
-  constructor(
-    readonly kind: RecordKind,
-    readonly record: { id: string; title: string },
-  ) {
-    super(`Stored content fails authentication: kind=${kind} id=${record.id}`);
-  }
-}
+import { DamagedRecordError } from '../recordErrors';
 
 function toKitDocument(
   platform: Platform,
   key: Uint8Array,
   vaultDocument: VaultDocument,
 ): KitDocument {
-  const { id, title, category, notes, originalLocation, expiryDate, lastReviewedAt } =
-    vaultDocument;
-
   async function* readPageChunks(page: Page): AsyncGenerator<Uint8Array> {
     try {
       yield* readPage(platform, key, page);
     } catch (error) {
       throw error instanceof DecryptionError
-        ? new DamagedRecordError('document', { id, title })
+        ? new DamagedRecordError('document', vaultDocument)
         : error;
     }
   }
@@ -43,7 +31,7 @@ function toKitDocument(
     sizeBytes: page.sizeBytes,
     readChunks: () => readPageChunks(page),
   }));
-  return { id, title, category, notes, originalLocation, expiryDate, lastReviewedAt, pages };
+  return { ...vaultDocument, pages };
 }
 
 interface LoadedContents {
@@ -73,13 +61,7 @@ export async function loadKitContents(
       documents: documents.map((vaultDocument) =>
         toKitDocument(platform, vault.key, vaultDocument),
       ),
-      messages: messages.map(({ id, recipientLabel, title, body, updatedAt }) => ({
-        id,
-        recipientLabel,
-        title,
-        body,
-        updatedAt,
-      })),
+      messages,
     },
   };
 }

@@ -30,7 +30,7 @@ export function releaseKitFile({ files }: Platform): void {
   setState({ filePath: null, opening: { status: 'idle' }, abortController: null });
 }
 
-/** Forgets the card and the kit, and leaves nothing on disk except a kept kit. */
+/** Clears the card and the kit from the store, and leaves nothing on disk except a kept kit. */
 export function closeKit(platform: Platform): void {
   releaseKitFile(platform);
   setState(getInitialState());

@@ -31,7 +31,7 @@ import { ensureUnlocked } from '../lock/unlock';
 import { assertPlanAllows } from '../plans/planLimits';
 import { deleteKeptKitRows } from '../recipient/keptKits';
 
-export async function assertCanAddVault(executor: SqlExecutor, now: Date): Promise<void> {
+async function assertCanAddVault(executor: SqlExecutor, now: Date): Promise<void> {
   const vaultCount = (await selectVaults(executor)).length;
   if (vaultCount >= MAX_VAULT_COUNT) throw new VaultLimitError();
   if (vaultCount > 0) await assertPlanAllows(executor, now, 'vaults');

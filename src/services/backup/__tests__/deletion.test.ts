@@ -134,7 +134,7 @@ describe('where the store issues no token after a plan lapses', () => {
     expect(await listRemoteVaults(owner)).toEqual([]);
   });
 
-  test('a token that the server has forgotten counts as a finished deletion', async () => {
+  test('a kept token that the server refuses counts as a finished deletion', async () => {
     context.proxy.getFault = () => 401;
     await deleteBackup(platform);
 
