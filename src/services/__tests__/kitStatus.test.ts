@@ -88,8 +88,9 @@ test('a saved copy that reads back differently is removed and not recorded', asy
 
 test('testing an older kit records nothing', async () => {
   await buildKit(owner);
-  await openKitAsRecipient(owner, builtKit, { kind: 'test', keyRef: vault.keyRef });
+  const opening = await openKitAsRecipient(owner, builtKit, { kind: 'test', keyRef: vault.keyRef });
 
+  expect(opening).toMatchObject({ status: 'open', isLatestOwnKit: false });
   expect((await getLatestKit(owner)).testedAt).toBeNull();
 });
 

@@ -41,8 +41,10 @@ test('reconciling again repeats no reminder', async () => {
 
 test('no reminder holds a title', async () => {
   await addPassport();
+  const { notifications } = await reconcileSchedule();
 
-  expect(JSON.stringify((await reconcileSchedule()).notifications)).not.toContain('Passport');
+  expect(notifications).toHaveLength(2);
+  expect(JSON.stringify(notifications)).not.toContain('Passport');
 });
 
 test('a new reminder hour moves every reminder', async () => {
