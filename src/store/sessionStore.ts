@@ -15,11 +15,14 @@ export type LockReason = 'launch' | 'timeout' | 'button';
 interface SessionState {
   session: Session | null;
   lockReason: LockReason;
+  /** Set from when the app enters the background until it is active again. */
+  absence: { startedAtMs: number; timeoutMs: number } | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   session: null,
   lockReason: 'launch',
+  absence: null,
 }));
 
 export function getSession(): Session | null {

@@ -10,6 +10,7 @@ import { createDocumentExport } from '../export/exportFiles';
 import { saveFile } from '../export/saveFile';
 import { removeExpiredSharedFiles, shareFile } from '../export/shareFile';
 import { printCard, saveCardPdf } from '../familyKit/kitCard';
+import { watchAutoLock } from '../lock/autoLock';
 import { AuthenticationError } from '../lock/unlock';
 import { openMessageDraft } from '../messages';
 import { keepKit } from '../recipient/keptKits';
@@ -92,6 +93,20 @@ test('a lock while the directory picker is open stops the export unless the owne
   const { pickDirectory } = platform.exporter;
   owner.device.setState({ authenticationResult: 'cancelled' });
   platform.exporter.pickDirectory = () => pickDirectory().finally(() => lockApp('timeout'));
+
+  await expect(saveFile(platform, exportFile, PROTECTED)).rejects.toThrow(AuthenticationError);
+  expect(owner.exportedFiles).toEqual([]);
+});
+
+test('a directory picker that returns after the timeout, before the app is active, needs an unlock', async () => {
+  const { pickDirectory } = platform.exporter;
+  watchAutoLock(platform, 60);
+  owner.device.setState({ authenticationResult: 'cancelled' });
+  platform.exporter.pickDirectory = () => {
+    owner.device.setState({ lifecycleState: 'background' });
+    owner.device.setState({ elapsedOffsetMs: 60_000 });
+    return pickDirectory();
+  };
 
   await expect(saveFile(platform, exportFile, PROTECTED)).rejects.toThrow(AuthenticationError);
   expect(owner.exportedFiles).toEqual([]);

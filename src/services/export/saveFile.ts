@@ -3,6 +3,7 @@ import { TEMPORARY_DIRECTORY } from '../../platform/storage';
 import type { ExternalDirectory } from '../../platform/transfer';
 import { CancelledError } from '../../utils/scheduling';
 import { assertFreeSpace, discardPaths, writeFile } from '../../utils/streams';
+import { lockIfTimedOut } from '../lock/autoLock';
 import { ensureUnlocked } from '../lock/unlock';
 import type { ExportAccess, ExportFile } from './exportFiles';
 
@@ -29,6 +30,8 @@ export async function pickOutputDirectory(
 ): Promise<ExternalDirectory> {
   const directory = await platform.exporter.pickDirectory();
   if (!directory) throw new CancelledError();
+  // Android can deliver the picker's result before it reports that the app is active.
+  lockIfTimedOut(platform.clock);
   if (isProtected) await ensureUnlocked(platform, 'Unlock to finish saving');
   return directory;
 }
