@@ -6,7 +6,6 @@ import type { Exporter } from '../platform/transfer';
 import { hasErrorCode } from './errors';
 import { createExternalDirectory } from './externalDirectory';
 import { resolveFile } from './filePaths';
-import { waitUntilForeground } from './lifecycle';
 
 /** The codes on iOS and on Android. */
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
@@ -18,10 +17,7 @@ export const exporter: Exporter = {
 
   async pickDirectory() {
     try {
-      const directory = await Directory.pickDirectoryAsync();
-      // Android delivers the result before the activity resumes, which is when the auto-lock runs.
-      await waitUntilForeground();
-      return createExternalDirectory(directory);
+      return createExternalDirectory(await Directory.pickDirectoryAsync());
     } catch (error) {
       if (hasErrorCode(error, CANCELLATION_CODES)) return null;
       throw error;
