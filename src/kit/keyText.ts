@@ -4,7 +4,8 @@ import { decodeHex } from '../utils/bytes';
 export const KEY_DIGIT_COUNT = KEY_SIZE_BYTES * 2;
 
 /** U+30FC is what the hyphen key produces on a Japanese keyboard. */
-const SEPARATORS = /[\p{White_Space}\p{Dash}\p{Default_Ignorable_Code_Point}\u30fc]/gu;
+const SEPARATORS =
+  /[\p{White_Space}\p{Dash}\p{Default_Ignorable_Code_Point}\p{Quotation_Mark}.,\u30fc]/gu;
 /** Precedes the key in the QR code of a card or recovery sheet, which can also be pasted. */
 const QR_PAYLOAD_PREFIX = /^(AFTERME:1:[0-9A-F]{32}|HEARTHFILEBACKUP:1):/;
 

@@ -14,6 +14,7 @@ describe('inspectKeyText', () => {
     ['direction marks', `\u202a\u200e${KEY_HEX}\u202c`],
     ['hyphens and dashes', GROUPS.join('-\u2010\u2011\u2013\u2014\u2212\u30fc\uff0d')],
     ['full-width digits', KEY_HEX.replace(/./g, toFullWidth)],
+    ['quotes, commas and a full stop', `“${GROUPS.join(', ')}”.`],
     ['O for 0', KEY_HEX.replace(/0/g, 'o')],
     ['I for 1', KEY_HEX.replace(/1/g, 'I')],
     ['l for 1', KEY_HEX.replace(/1/g, 'l')],
