@@ -1,6 +1,6 @@
 import type { CategoryId } from '../domain/categories';
 import type { DocumentSummary } from '../domain/documents';
-import type { DocumentExpiry } from '../domain/reminders';
+import type { DocumentDates } from '../domain/reminders';
 import type { SqlExecutor } from '../platform/database';
 import type { CalendarDate } from '../utils/dates';
 import { getSingleRow } from './rows';
@@ -87,13 +87,15 @@ export async function countAllDocuments(executor: SqlExecutor): Promise<number> 
   return row.documentCount;
 }
 
-export function selectFutureExpiries(
+/** Selects the documents, of every vault, that can still need a reminder. */
+export function selectReminderDates(
   executor: SqlExecutor,
   today: CalendarDate,
-): Promise<DocumentExpiry[]> {
+): Promise<DocumentDates[]> {
   return executor.getRows(
-    `SELECT id, vault_id AS vaultId, expiry_date AS expiryDate FROM documents
-     WHERE expiry_date > ? ORDER BY expiry_date, id`,
+    `SELECT id, vault_id AS vaultId, expiry_date AS expiryDate,
+       review_interval_months AS reviewIntervalMonths, last_reviewed_at AS lastReviewedAt
+     FROM documents WHERE expiry_date > ? OR review_interval_months IS NOT NULL ORDER BY id`,
     [today],
   );
 }

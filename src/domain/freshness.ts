@@ -7,22 +7,26 @@ export const EXPIRING_WITHIN_DAYS = 30;
 
 export type Freshness = 'current' | 'review' | 'expiring' | 'expired';
 
-type FreshnessFields = Pick<
+export type FreshnessFields = Pick<
   DocumentSummary,
   'expiryDate' | 'reviewIntervalMonths' | 'lastReviewedAt'
 >;
 
-export function getFreshness(
-  { expiryDate, reviewIntervalMonths, lastReviewedAt }: FreshnessFields,
-  today: CalendarDate,
-): Freshness {
+/** Returns the last day before a review is due, or null when the document needs no reviews. */
+export function getReviewDeadline({
+  reviewIntervalMonths,
+  lastReviewedAt,
+}: FreshnessFields): CalendarDate | null {
+  if (reviewIntervalMonths === null) return null;
+  return toCalendarDate(addMonths(new Date(lastReviewedAt), reviewIntervalMonths));
+}
+
+export function getFreshness(fields: FreshnessFields, today: CalendarDate): Freshness {
+  const { expiryDate } = fields;
   if (expiryDate !== null) {
     if (expiryDate < today) return 'expired';
     if (countDaysBetween(today, expiryDate) <= EXPIRING_WITHIN_DAYS) return 'expiring';
   }
-  if (reviewIntervalMonths !== null) {
-    const reviewDate = toCalendarDate(addMonths(new Date(lastReviewedAt), reviewIntervalMonths));
-    if (reviewDate < today) return 'review';
-  }
-  return 'current';
+  const reviewDeadline = getReviewDeadline(fields);
+  return reviewDeadline !== null && reviewDeadline < today ? 'review' : 'current';
 }

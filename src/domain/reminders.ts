@@ -3,20 +3,15 @@ import { setHours } from 'date-fns/setHours';
 
 import type { ScheduledNotification } from '../platform/device';
 import { parseCalendarDate, toCalendarDate, type CalendarDate } from '../utils/dates';
+import { getReviewDeadline, type FreshnessFields } from './freshness';
 import { getAgeLimitDate, type KitRecord } from './kitRecords';
 
 /** Android's documented limit; iOS allows 64. */
 const MAX_REMINDER_COUNT = 50;
 
-const EXPIRY_REMINDERS = [
-  { daysBefore: 30, title: 'A document expires in 30 days' },
-  { daysBefore: 1, title: 'A document expires tomorrow' },
-];
-
-export interface DocumentExpiry {
+export interface DocumentDates extends FreshnessFields {
   id: string;
   vaultId: string;
-  expiryDate: CalendarDate;
 }
 
 type KitAge = Pick<KitRecord, 'id' | 'vaultId' | 'builtAt' | 'staleAt'>;
@@ -43,16 +38,20 @@ function getTimestamp(date: CalendarDate, dayOffset: number, hour: number): numb
   return setHours(addDays(parseCalendarDate(date), dayOffset), hour).getTime();
 }
 
-function createExpiryReminders(
-  { id, vaultId, expiryDate }: DocumentExpiry,
-  hour: number,
-): ScheduledNotification[] {
-  return EXPIRY_REMINDERS.map(({ daysBefore, title }) => {
-    const timestamp = getTimestamp(expiryDate, -daysBefore, hour);
+function createDocumentReminders(dates: DocumentDates, hour: number): ScheduledNotification[] {
+  const { id, vaultId, expiryDate } = dates;
+  const occasions = [
+    { date: expiryDate, dayOffset: -30, title: 'A document expires in 30 days' },
+    { date: expiryDate, dayOffset: -1, title: 'A document expires tomorrow' },
+    { date: getReviewDeadline(dates), dayOffset: 1, title: 'A document is due for review' },
+  ];
+  return occasions.flatMap(({ date, dayOffset, title }) => {
+    if (date === null) return [];
+    const timestamp = getTimestamp(date, dayOffset, hour);
     return {
       id: formatReminderId(
         { kind: 'document', vaultId, recordId: id },
-        `${daysBefore}-${timestamp}`,
+        `${timestamp}_${dayOffset}`,
       ),
       title,
       body: 'Open Hearthfile to see which one.',
@@ -82,7 +81,7 @@ function createKitReminder(kit: KitAge, hour: number): ScheduledNotification {
 }
 
 export interface ReminderSources {
-  documents: readonly DocumentExpiry[];
+  documents: readonly DocumentDates[];
   /** The latest kit of each vault. */
   kits: readonly KitAge[];
   reminderHour: number;
@@ -94,7 +93,7 @@ export function deriveReminders(
   now: Date,
 ): ScheduledNotification[] {
   return [
-    ...documents.flatMap((expiry) => createExpiryReminders(expiry, reminderHour)),
+    ...documents.flatMap((dates) => createDocumentReminders(dates, reminderHour)),
     ...kits.map((kit) => createKitReminder(kit, reminderHour)),
   ]
     .filter((reminder) => reminder.timestamp > now.getTime())

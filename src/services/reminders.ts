@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { selectFutureExpiries } from '../db/documents';
+import { selectReminderDates } from '../db/documents';
 import { selectLatestKits } from '../db/kitRecords';
 import { selectSettings, updateSettings } from '../db/settings';
 import { deriveReminders } from '../domain/reminders';
@@ -19,7 +19,7 @@ export function scheduleReminders({
   return scheduleMutex.runExclusive(async () => {
     const now = clock.getNow();
     const { reminderHour, notificationsRequestedAt } = await selectSettings(database);
-    const documents = await selectFutureExpiries(database, toCalendarDate(now));
+    const documents = await selectReminderDates(database, toCalendarDate(now));
     const reminders = deriveReminders(
       { documents, kits: await selectLatestKits(database), reminderHour },
       now,

@@ -7,7 +7,12 @@ const KIT = { id: 'kit', vaultId: 'vault', builtAt: '2027-01-01T10:00:00Z', stal
 
 function createSources(expiryDates, kits = []) {
   return {
-    documents: expiryDates.map((expiryDate) => ({ id: expiryDate, vaultId: 'vault', expiryDate })),
+    documents: expiryDates.map((expiryDate) => ({
+      id: expiryDate,
+      vaultId: 'vault',
+      expiryDate,
+      reviewIntervalMonths: null,
+    })),
     kits,
     reminderHour: 9,
   };
@@ -39,6 +44,14 @@ test('29 February counts as a day', () => {
   expect(deriveTimes(createSources(['2028-03-01']))).toEqual([
     new Date(2028, 0, 31, 9),
     new Date(2028, 1, 29, 9),
+  ]);
+});
+
+test('a review has a reminder on the day that it becomes due', () => {
+  const dates = { expiryDate: null, reviewIntervalMonths: 6, lastReviewedAt: NOW.toISOString() };
+
+  expect(deriveTimes({ ...createSources([]), documents: [dates] })).toEqual([
+    new Date(2027, 6, 9, 9),
   ]);
 });
 
