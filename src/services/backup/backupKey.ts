@@ -33,7 +33,6 @@ export async function storeBackupKey(platform: Platform, backupKey: Uint8Array):
       key: backupKey,
       async insertRows(transaction, keyRef) {
         await replaceBackupKeyRef(transaction, keyRef);
-        return [];
       },
     },
   ]);

@@ -4,19 +4,15 @@ import { insertVault, selectVaults, updateDefaultVault, updateVaultKeyRef } from
 import { findActiveVault, type UnlockedVault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
 import { releaseKey, storeKeys, type NewKey } from '../lock/keys';
-import { deleteVaultRows } from '../vaults/manageVaults';
 import { replaceBackupKeyRef } from './backupKey';
 import type { DownloadedVault } from './downloadVault';
 import { enableBackup } from './manageBackup';
 
-/** Adds the vault, in place of an unreadable vault with the same ID. */
 function createDownloadEntry({ id, key, indexVersion, root, rows }: DownloadedVault): NewKey {
   const { vaultName: name, vaultCreatedAt: createdAt, contentSha256 } = root;
   return {
     key,
     async insertRows(transaction, keyRef) {
-      const replacedVault = (await selectVaults(transaction)).find((vault) => vault.id === id);
-      const obsoletePaths = replacedVault ? await deleteVaultRows(transaction, replacedVault) : [];
       await insertVault(transaction, { id, name, createdAt, keyRef });
       await insertVaultRows(transaction, id, rows);
       await upsertVaultBackup(transaction, {
@@ -25,7 +21,6 @@ function createDownloadEntry({ id, key, indexVersion, root, rows }: DownloadedVa
         contentSha256,
         pendingCommitId: null,
       });
-      return obsoletePaths;
     },
   };
 }
@@ -36,7 +31,6 @@ function createUnlockEntry(vault: UnlockedVault): NewKey {
     async insertRows(transaction, keyRef) {
       await releaseKey(transaction, vault.keyRef);
       await updateVaultKeyRef(transaction, vault.id, keyRef);
-      return [];
     },
   };
 }
@@ -48,7 +42,6 @@ function createBackupKeyEntry(backupKey: Uint8Array, shownVaultId: string | unde
       await replaceBackupKeyRef(transaction, keyRef);
       await enableBackup(transaction);
       if (shownVaultId !== undefined) await updateDefaultVault(transaction, shownVaultId);
-      return [];
     },
   };
 }

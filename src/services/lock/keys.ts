@@ -6,7 +6,6 @@ import type { CryptoProvider } from '../../platform/crypto';
 import type { SqlExecutor } from '../../platform/database';
 import { addSessionKey, removeSessionKey } from '../../store/sessionStore';
 import { encodeHex } from '../../utils/bytes';
-import { commitAndRemoveFiles } from '../commit';
 
 /** Keeps `deleteUnusedKeys` away from a key that is written but not yet committed. */
 const keystoreMutex = new Mutex();
@@ -15,8 +14,8 @@ export interface NewKey {
   key: Uint8Array;
   /** Defaults to a new one. */
   keyRef?: string;
-  /** Stores `keyRef`, and returns the paths that it makes obsolete. */
-  insertRows(transaction: SqlExecutor, keyRef: string): Promise<string[]>;
+  /** Stores the rows that refer to `keyRef`. */
+  insertRows(transaction: SqlExecutor, keyRef: string): Promise<void>;
 }
 
 export function createKeyRef(crypto: CryptoProvider): string {
@@ -31,13 +30,11 @@ export async function storeKeys(platform: Platform, newKeys: readonly NewKey[]):
   const { crypto, database, keyStore } = platform;
   const entries = newKeys.map((newKey) => ({ keyRef: createKeyRef(crypto), ...newKey }));
 
-  async function insertAllRows(transaction: SqlExecutor): Promise<string[]> {
-    const pathLists: string[][] = [];
+  async function insertAllRows(transaction: SqlExecutor): Promise<void> {
     for (const { keyRef, insertRows } of entries) {
       await upsertKeyRef(transaction, { keyRef, isInUse: true });
-      pathLists.push(await insertRows(transaction, keyRef));
+      await insertRows(transaction, keyRef);
     }
-    return pathLists.flat();
   }
 
   try {
@@ -46,7 +43,7 @@ export async function storeKeys(platform: Platform, newKeys: readonly NewKey[]):
         await upsertKeyRef(database, { keyRef, isInUse: false });
         await keyStore.setSecret(keyRef, encodeHex(key));
       }
-      await commitAndRemoveFiles(platform, insertAllRows);
+      await database.runTransaction(insertAllRows);
     });
     for (const { keyRef, key } of entries) addSessionKey(keyRef, key);
   } finally {

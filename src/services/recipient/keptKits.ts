@@ -44,7 +44,6 @@ export async function keepKit(
         key,
         async insertRows(transaction, keyRef) {
           await insertKeptKit(transaction, { ...identity, id, keyRef, path });
-          return [];
         },
       },
     ]);

@@ -54,7 +54,6 @@ export async function createVault(platform: Platform, form: VaultForm): Promise<
         await assertCanAddVault(transaction, clock.getNow());
         await insertVault(transaction, { ...vault, keyRef });
         await updateDefaultVault(transaction, vault.id);
-        return [];
       },
     },
   ]);
@@ -70,7 +69,7 @@ export async function renameVault(
 }
 
 /** Deletes a vault's rows, releases its key and returns the paths of its files. */
-export async function deleteVaultRows(transaction: SqlExecutor, vault: Vault): Promise<string[]> {
+async function deleteVaultRows(transaction: SqlExecutor, vault: Vault): Promise<string[]> {
   const paths = await selectVaultPaths(transaction, vault.id);
   for (const draft of await selectDrafts(transaction, vault.id)) {
     const stagingDirectory = await findStagingDirectory(transaction, draft.id);
