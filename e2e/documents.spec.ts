@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import { createSamplePdf } from '../dev/sample/samplePdf';
 import { test } from './support/app';
 
 test.beforeEach(({ app }) => app.pressPreviewControl('Load the sample vault'));
@@ -23,4 +24,27 @@ test('the preview keeps its vault across a reload', async ({ app }) => {
   await app.page.reload();
 
   await expect(app.screen.getByText('1 of 2')).toBeVisible();
+});
+
+test('a double tap on a sheet does not press the button under it', async ({ app }) => {
+  await app.pressButtons(/^Legal,/, /^Last will,/, 'Edit');
+  await app.pickFiles('File', [{ name: 'codicil.pdf', bytes: createSamplePdf('Codicil') }]);
+  await app.pressButton('Page 1 of 2');
+  await app.getControl('button', 'Remove').dblclick({ delay: 40 });
+  await app.expectText('Tap it to view or remove it');
+  await app.pressButton('Back');
+
+  await app.expectText('Leave without saving?');
+});
+
+test('deleting the last row from its viewer returns to the list', async ({ app }) => {
+  await app.pressButtons(
+    /^Property,/,
+    /^House deeds,/,
+    'More actions',
+    'Delete',
+    'Delete document',
+  );
+
+  await app.expectText(/^1 document$/);
 });

@@ -114,8 +114,8 @@ test('a double tap saves once', async () => {
   await openForm();
   await pressButton('File');
   const saveButton = await screen.findByRole('button', { name: 'Save to vault' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
+  fireEvent.press(saveButton, { nativeEvent: {} });
+  fireEvent.press(saveButton, { nativeEvent: {} });
   await flushEffects();
 
   expect(await countAllDocuments(owner.platform.database)).toBe(1);
@@ -157,6 +157,27 @@ test('leaving with changes asks first', async () => {
   await pressButton('Keep editing');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('My will');
+});
+
+test('leaving while a file is being added asks first', async () => {
+  owner.platform.pickers.importFile = () => new Promise(jest.fn());
+  await openForm();
+  await pressButton('File');
+  await pressButton('Back');
+
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a pressed reminder waits until the form is closed', async () => {
+  await addPdfDocument(owner, 'Passport', { expiryDate: '2090-01-01' });
+  await openForm();
+  act(() =>
+    owner.device.setState(({ notifications }) => ({ pressedNotification: notifications[0] })),
+  );
+  await pressButton('File');
+  await pressButton('Save to vault');
+
+  expect(await screen.findByLabelText('Pages of Passport')).toBeOnTheScreen();
 });
 
 test('discarding a form removes its pages', async () => {

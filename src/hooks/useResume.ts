@@ -1,13 +1,16 @@
-import { router, type Href } from 'expo-router';
+import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { usePlatform } from '../contexts/PlatformContext';
 import { selectDrafts, type DraftRow } from '../db/drafts';
 import type { ReminderTarget } from '../domain/reminders';
 import { useOpenedKitStore } from '../store/openedKitStore';
+import { showSnackbar } from '../store/overlayStore';
 import { useReminderStore } from '../store/reminderStore';
 import { runInBackground } from '../utils/scheduling';
 import { useAppData, useSwitchVault } from './useAppData';
+
+const FORM_PATHS = ['/document-form', '/page-preview', '/message-form'];
 
 function getFormHref({ id, kind, isNew }: DraftRow): Href {
   return kind === 'document'
@@ -30,17 +33,21 @@ export function useResumeDraft(vaultId: string | undefined): void {
   }, [database, vaultId]);
 }
 
-/** Opens a pressed reminder's document or kit. `vaultId` is undefined while locked. */
+/**
+ * Opens a pressed reminder's document or kit once no form is open.
+ * `vaultId` is undefined while locked.
+ */
 export function useOpenPressedReminder(vaultId: string | undefined): void {
   const pressedTarget = useReminderStore((state) => state.pressedTarget);
   const { vaults } = useAppData();
   const switchVault = useSwitchVault();
+  const isFormOpen = FORM_PATHS.includes(usePathname());
 
   const openTarget = useEffectEvent((target: ReminderTarget) => {
-    const isInOtherVault =
-      target.vaultId !== vaultId && vaults.some(({ id }) => id === target.vaultId);
-    if (isInOtherVault) {
-      switchVault(target.vaultId);
+    const targetVault = vaults.find(({ id }) => id === target.vaultId);
+    if (targetVault && targetVault.id !== vaultId) {
+      switchVault(targetVault.id);
+      showSnackbar({ kind: 'success', title: `Now showing “${targetVault.name}”` });
       return;
     }
     useReminderStore.setState({ pressedTarget: null });
@@ -50,8 +57,8 @@ export function useOpenPressedReminder(vaultId: string | undefined): void {
   });
 
   useEffect(() => {
-    if (pressedTarget && vaultId !== undefined) openTarget(pressedTarget);
-  }, [pressedTarget, vaultId]);
+    if (pressedTarget && vaultId !== undefined && !isFormOpen) openTarget(pressedTarget);
+  }, [isFormOpen, pressedTarget, vaultId]);
 }
 
 /** Returns to a recipient's card or kit after Android has recreated the activity. */

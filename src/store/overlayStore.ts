@@ -16,6 +16,8 @@ interface OverlayState {
   upgradeReason: PaidFeature | null;
   /** The number of open dialogs and sheets. */
   modalCount: number;
+  /** The position of a tap that could still become a double tap. */
+  recentTap: { pageX: number; pageY: number } | null;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
@@ -23,6 +25,7 @@ export const useOverlayStore = create<OverlayState>(() => ({
   snackbarClearance: 0,
   upgradeReason: null,
   modalCount: 0,
+  recentTap: null,
 }));
 
 export function showSnackbar(snackbar: SnackbarMessage): void {
@@ -45,4 +48,8 @@ export function hideUpgradeSheet(): void {
 export function registerModal(): () => void {
   useOverlayStore.setState((state) => ({ modalCount: state.modalCount + 1 }));
   return () => useOverlayStore.setState((state) => ({ modalCount: state.modalCount - 1 }));
+}
+
+export function setRecentTap(recentTap: OverlayState['recentTap']): void {
+  useOverlayStore.setState({ recentTap });
 }

@@ -42,7 +42,7 @@ export async function pressControl(role: string, name: string | RegExp) {
     expect(controls[0]).toBeEnabled();
     return controls[0];
   });
-  fireEvent.press(control);
+  fireEvent.press(control, { nativeEvent: {} });
   await flushEffects();
 }
 

@@ -8,33 +8,65 @@ import { RowGroup } from '../../components/primitives/Card';
 import { ListRow } from '../../components/primitives/ListRow';
 import { Notice } from '../../components/primitives/Notice';
 import { StepHeading } from '../../components/primitives/Progress';
-import { BottomActions, Screen, ScrollContent } from '../../components/primitives/Screen';
+import { Screen, ScrollContent } from '../../components/primitives/Screen';
 import { StatusIcon } from '../../components/primitives/StatusIcon';
 import { OpeningStatus } from '../../components/recipient/OpeningStatus';
 import { RecipientHeader } from '../../components/recipient/RecipientHeader';
 import { usePlatform } from '../../contexts/PlatformContext';
 import { useAction } from '../../hooks/useAction';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { formatShortKitId } from '../../kit/identity';
 import { pickAndOpenKitFile, releaseKitFile } from '../../services/recipient/openKitFile';
 import { useOpenedKitStore } from '../../store/openedKitStore';
 
-export default function PickFileScreen(): ReactNode {
+function FileActions({ isKeyTyped }: { isKeyTyped: boolean }): ReactNode {
   const platform = usePlatform();
+  const opening = useOpenedKitStore((state) => state.opening);
+  const picking = useAction(() => pickAndOpenKitFile(platform));
+  if (opening.status === 'copying' || opening.status === 'verifying') {
+    return <Button label="Cancel" variant="neutral" onPress={() => releaseKitFile(platform)} />;
+  }
+
+  const hasFailed = opening.status === 'failed';
+  const isKeySuspect = isKeyTyped && hasFailed && opening.failure.code === 'wrong_key';
+  return (
+    <>
+      <Button
+        label={hasFailed ? 'Choose another file' : 'Choose the file'}
+        variant={isKeySuspect ? 'neutral' : 'primary'}
+        icon={FolderOpen}
+        isBusy={picking.isRunning}
+        onPress={picking.run}
+      />
+      <Button
+        label={isKeyTyped ? 'Check the key' : 'Scan another card'}
+        variant={isKeySuspect ? 'primary' : 'neutral'}
+        onPress={() => router.dismissTo(isKeyTyped ? '/type-key' : '/scan')}
+      />
+    </>
+  );
+}
+
+export default function PickFileScreen(): ReactNode {
   const card = useOpenedKitStore((state) => state.card);
   const status = useOpenedKitStore((state) => state.opening.status);
-  const picking = useAction(() => pickAndOpenKitFile(platform));
+  const isLargeText = useIsLargeText();
   if (!card) return <Redirect href="/scan" />;
 
   const { kitId } = card;
   return (
-    <Screen header={<RecipientHeader />}>
+    <Screen header={<RecipientHeader />} footer={<FileActions isKeyTyped={kitId === null} />}>
       <ScrollContent>
         <StepHeading
           stepIndex={1}
           stepCount={2}
           stepName="The file"
           title="Now choose the kit file"
-          description="Its name ends in .afterme. The card may say where it is kept, such as a USB drive or a cloud drive."
+          description={
+            isLargeText && status !== 'idle'
+              ? undefined
+              : 'Its name ends in .afterme. The card may say where it is kept, such as a USB drive or a cloud drive.'
+          }
         />
         <RowGroup>
           <ListRow
@@ -53,23 +85,6 @@ export default function PickFileScreen(): ReactNode {
             advice="Plug the drive into this phone, with an adapter if needed. Or use a computer to send the file to yourself, then save it on this phone."
           />
         )}
-        <BottomActions>
-          <Button
-            label={status === 'failed' ? 'Choose another file' : 'Choose the file'}
-            icon={FolderOpen}
-            isBusy={picking.isRunning}
-            onPress={picking.run}
-          />
-          {status === 'copying' || status === 'verifying' ? (
-            <Button label="Cancel" variant="neutral" onPress={() => releaseKitFile(platform)} />
-          ) : (
-            <Button
-              label={kitId === null ? 'Check the key' : 'Scan another card'}
-              variant="neutral"
-              onPress={() => router.dismissTo(kitId === null ? '/type-key' : '/scan')}
-            />
-          )}
-        </BottomActions>
       </ScrollContent>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { FormTextField } from '../../components/primitives/FormTextField';
 import { StackHeader } from '../../components/primitives/Headers';
 import { Notice } from '../../components/primitives/Notice';
 import { Screen, ScrollContent } from '../../components/primitives/Screen';
+import { SectionHeading } from '../../components/primitives/SectionHeading';
 import { Text } from '../../components/primitives/Text';
 import { FeatureList } from '../../components/primitives/FeatureList';
 import { usePlatform } from '../../contexts/PlatformContext';
@@ -54,11 +55,11 @@ export default function OnboardingScreen(): ReactNode {
       }
     >
       <ScrollContent>
-        <Text role="heading" variant="title">
-          Only you can open it
-        </Text>
         {unlockMethod === 'none' && <Notice {...NO_PASSCODE_DESCRIPTION} />}
-        <FeatureList features={features} />
+
+        <Text role="heading" variant="title">
+          Name your vault
+        </Text>
         <FormTextField
           control={form.control}
           name="name"
@@ -67,6 +68,8 @@ export default function OnboardingScreen(): ReactNode {
           selectTextOnFocus
           enterKeyHint="done"
         />
+        <SectionHeading title="Only you can open it" />
+        <FeatureList features={features} />
       </ScrollContent>
     </Screen>
   );

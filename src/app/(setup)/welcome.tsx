@@ -4,18 +4,20 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RestoreButton } from '../../components/backup/RestoreButton';
 import { Button } from '../../components/primitives/Button';
 import { Logo } from '../../components/primitives/Logo';
-import { BottomActions, Screen, ScrollContent } from '../../components/primitives/Screen';
+import { Screen, ScrollContent } from '../../components/primitives/Screen';
 import { Text } from '../../components/primitives/Text';
 import { OpenKitButtons } from '../../components/recipient/OpenKitButtons';
 import { FeatureList } from '../../components/primitives/FeatureList';
 import { SIZES, SPACING } from '../../constants/layout';
-import { useIsLargeText } from '../../hooks/useLayout';
+import { useFontScale, useIsLargeText } from '../../hooks/useLayout';
 import { useResumeOpenedKit } from '../../hooks/useResume';
+
+const MIN_FULL_FOOTER_HEIGHT = 700;
 
 const FEATURES = [
   {
@@ -37,10 +39,32 @@ const FEATURES = [
 
 export default function WelcomeScreen(): ReactNode {
   const isLargeText = useIsLargeText();
+  const isShortScreen = useWindowDimensions().height / useFontScale() < MIN_FULL_FOOTER_HEIGHT;
   useResumeOpenedKit();
+
+  const footnotes = (
+    <View>
+      <RestoreButton variant="text" />
+      <Text variant="monoCaption" color="muted" isCentered>
+        No account needed
+      </Text>
+    </View>
+  );
+  const footer = (
+    <>
+      <Button
+        label="Set up my vault"
+        trailingIcon={ArrowRight}
+        onPress={() => router.navigate('/onboarding')}
+      />
+      <OpenKitButtons variant="neutral" />
+      {!isShortScreen && footnotes}
+    </>
+  );
+
   return (
-    <Screen>
-      <ScrollContent>
+    <Screen footer={footer}>
+      <ScrollContent bottomClearance={0}>
         <View style={styles.brand}>
           <Logo size={SIZES.touchTarget} />
           <View style={styles.brandText}>
@@ -55,20 +79,7 @@ export default function WelcomeScreen(): ReactNode {
         </Text>
         <Text color="muted">Setting up takes under a minute.</Text>
         <FeatureList features={FEATURES} />
-        <BottomActions>
-          <Button
-            label="Set up my vault"
-            trailingIcon={ArrowRight}
-            onPress={() => router.navigate('/onboarding')}
-          />
-          <OpenKitButtons variant="neutral" />
-          <View>
-            <RestoreButton variant="text" />
-            <Text variant="monoCaption" color="muted" isCentered>
-              No account needed
-            </Text>
-          </View>
-        </BottomActions>
+        {isShortScreen && footnotes}
       </ScrollContent>
     </Screen>
   );

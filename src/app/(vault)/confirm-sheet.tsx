@@ -53,7 +53,7 @@ export default function ConfirmSheetScreen(): ReactNode {
           }
           onChangeText={setText}
           onSubmitEditing={() => confirmation.run()}
-          style={TEXT_STYLES.key}
+          style={{ ...TEXT_STYLES.key, lineHeight: undefined }}
         />
       </ScrollContent>
     </Screen>

@@ -12,6 +12,7 @@ import { showFirstFormError, useDraftForm } from '../../hooks/useDraftForm';
 import { useDraftPages, usePageImport } from '../../hooks/useDraftPages';
 import { saveDocument, type DocumentDraft } from '../../services/documents/editDocuments';
 import { showSnackbar } from '../../store/overlayStore';
+import { usePickerStore } from '../../store/pickerStore';
 import { Button } from '../primitives/Button';
 import { ConfirmDialog } from '../primitives/Dialog';
 import { DiscardDialog } from '../primitives/DiscardDialog';
@@ -29,9 +30,10 @@ export function DocumentEditor({ header, draft }: DocumentEditorProps): ReactNod
   const platform = usePlatform();
   const vault = useVault();
   const [isNextScanOffered, setIsNextScanOffered] = useState(false);
+  const isAddingPages = usePickerStore((state) => state.isPicking || state.isEncrypting);
   const pages = useDraftPages(draft.id) ?? draft.savedPages;
   const { form, discardPrompt, leaveForm } = useDraftForm(documentFormSchema, draft, {
-    hasOtherChanges: hasChangedPages(pages, draft.savedPages),
+    hasOtherChanges: isAddingPages || hasChangedPages(pages, draft.savedPages),
   });
 
   const pageImport = usePageImport(draft.id, ({ request, suggestedTitle, rejectedFiles }) => {

@@ -60,7 +60,7 @@ export function PageEditor({ draftId, pages, pageImport }: PageEditorProps): Rea
       {problems.map((problem, index) => (
         <Notice key={index} {...problem} />
       ))}
-      {selectedPage && (
+      {selectedPage && !isImporting && (
         <PageMenu
           draftId={draftId}
           pages={pages}

@@ -45,17 +45,19 @@ export function DocumentRow({
   const subtitle = showsCategory ? `${CATEGORY_NAMES[category]} · ${expiryText}` : expiryText;
   return (
     <SwipeToDelete rowId={id} accessibilityLabel={`Delete ${title}`} onDelete={onDelete}>
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        leading={<IconBox icon={pdfCount > 0 ? FileText : ImageIcon} color={category} />}
-        detail={<FreshnessBadge freshness={freshness} />}
-        accessibilityLabel={`${title}, ${FRESHNESS_BADGES[freshness].label}, ${subtitle}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={onDelete}
-        onPress={() => router.navigate(`/document/${id}`)}
-        style={{ backgroundColor: colors.card }}
-      />
+      {(isSwipedOpen) => (
+        <ListRow
+          title={title}
+          subtitle={subtitle}
+          leading={<IconBox icon={pdfCount > 0 ? FileText : ImageIcon} color={category} />}
+          detail={<FreshnessBadge freshness={freshness} />}
+          accessibilityLabel={`${title}, ${FRESHNESS_BADGES[freshness].label}, ${subtitle}`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={onDelete}
+          onPress={() => !isSwipedOpen && router.navigate(`/document/${id}`)}
+          style={{ backgroundColor: colors.card }}
+        />
+      )}
     </SwipeToDelete>
   );
 }

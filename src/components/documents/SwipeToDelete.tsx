@@ -13,7 +13,7 @@ interface SwipeToDeleteProps {
   rowId: string;
   accessibilityLabel: string;
   onDelete(): void;
-  children: ReactNode;
+  children(isOpen: boolean): ReactNode;
 }
 
 export function SwipeToDelete({
@@ -65,7 +65,7 @@ export function SwipeToDelete({
       onSwipeableOpenStartDrag={() => setOpenRowId(rowId)}
       onSwipeableClose={() => setOpenRowId(null)}
     >
-      <View style={isOpen && styles.inert}>{children}</View>
+      {children(isOpen)}
     </Swipeable>
   );
 }
@@ -73,5 +73,4 @@ export function SwipeToDelete({
 const styles = StyleSheet.create({
   actionArea: { width: 96 },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.tiny },
-  inert: { pointerEvents: 'none' },
 });

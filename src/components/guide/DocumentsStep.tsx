@@ -6,7 +6,12 @@ import { SPACING } from '../../constants/layout';
 import { CATEGORY_IDS, CATEGORY_NAMES, type CategoryId } from '../../domain/categories';
 import { createSearchEntry, searchEntries } from '../../domain/search';
 import type { ManifestDocument } from '../../kit/manifest';
-import { createDocumentExport, getKitPageSources } from '../../services/export/exportFiles';
+import {
+  createDocumentExport,
+  createKitExport,
+  getKitPageSources,
+  type ExportFile,
+} from '../../services/export/exportFiles';
 import { formatCount } from '../../utils/format';
 import { NoMatches } from '../documents/NoMatches';
 import { Button } from '../primitives/Button';
@@ -51,7 +56,7 @@ export function DocumentsStep({
   onShowAll,
 }: DocumentsStepProps): ReactNode {
   const [text, setText] = useState('');
-  const [exportedDocument, setExportedDocument] = useState<ManifestDocument | null>(null);
+  const [exportFile, setExportFile] = useState<ExportFile | null>(null);
   const searchText = useDeferredValue(text.trim());
   const isSearching = searchText !== '';
 
@@ -78,6 +83,13 @@ export function DocumentsStep({
     <View style={styles.section}>
       {items.length === 0 && <NoMatches />}
       {category && <Button label="Show all documents" variant="text" onPress={onShowAll} />}
+      {!category && !isSearching && (
+        <Button
+          label="Export everything"
+          variant="text"
+          onPress={() => setExportFile(createKitExport(kit))}
+        />
+      )}
     </View>
   );
 
@@ -94,7 +106,11 @@ export function DocumentsStep({
       <RowGroupCell isFirst={indexInCategory === 0} isLast={indexInCategory === categorySize - 1}>
         <KitDocumentRow
           kitDocument={kitDocument}
-          onExport={() => setExportedDocument(kitDocument)}
+          onExport={() =>
+            setExportFile(
+              createDocumentExport(kitDocument.title, getKitPageSources(kit, kitDocument)),
+            )
+          }
           onOpen={() =>
             router.navigate({
               pathname: '/kit-document',
@@ -115,15 +131,7 @@ export function DocumentsStep({
         footer={footer}
         bottomClearance={0}
       />
-      {exportedDocument && (
-        <KitExportDialog
-          file={createDocumentExport(
-            exportedDocument.title,
-            getKitPageSources(kit, exportedDocument),
-          )}
-          onClose={() => setExportedDocument(null)}
-        />
-      )}
+      {exportFile && <KitExportDialog file={exportFile} onClose={() => setExportFile(null)} />}
     </>
   );
 }

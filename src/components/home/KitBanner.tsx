@@ -36,7 +36,7 @@ export function KitBanner({ overview }: { overview: VaultOverview }): ReactNode 
       {!overview.hasCopyElsewhere && (
         <ListRow
           title="Only on this phone"
-          subtitle="Save a Family Kit or turn on backup, in case it is lost"
+          subtitle="Save a Family Kit, or turn on backup in Settings"
           leading={<IconBox icon={Smartphone} color="muted" />}
           onPress={openKitTab}
         />

@@ -31,7 +31,7 @@ const PLAN_OPTIONS = [
 export function UpgradeSheet({ reason }: { reason: PaidFeature }): ReactNode {
   const { storeName } = usePlatform().billing;
   const { colors } = useTheme();
-  const { tier } = useAppData().plan;
+  const { tier, hasLapsed } = useAppData().plan;
   const [selectedPlan, setSelectedPlan] = useState<Plan>('lifetime');
   const prices = usePrices();
   const purchases = usePurchases();
@@ -43,7 +43,10 @@ export function UpgradeSheet({ reason }: { reason: PaidFeature }): ReactNode {
 
   return (
     <Sheet title="Room for everything" titleVariant="title" onClose={hideUpgradeSheet}>
-      <Text color="muted">{REASON_TEXTS[reason]}</Text>
+      <Text color="muted">
+        {hasLapsed && 'Your paid plan has ended. '}
+        {REASON_TEXTS[reason]}
+      </Text>
       <BenefitList />
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
         {PLAN_OPTIONS.map(({ plan, name, terms }) => (

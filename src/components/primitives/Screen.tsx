@@ -69,6 +69,7 @@ export function ScrollContent({ bottomClearance, style, children }: ScrollConten
     <KeyboardAwareScrollView
       bottomOffset={CURSOR_CLEARANCE}
       tabIndex={0}
+      persistentScrollbar
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

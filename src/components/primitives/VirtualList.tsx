@@ -1,10 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { useBottomInset } from '../../hooks/useLayout';
 import { Text } from './Text';
+
+/** FlashList throws on a layout event that arrives after its row has been removed. */
+function ListCell({ onLayout, ...viewProps }: ViewProps): ReactNode {
+  const onLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => {
+      onLayoutRef.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
 
 interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -30,6 +42,7 @@ export function VirtualList<Item extends { id: string }>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={

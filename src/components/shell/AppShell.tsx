@@ -8,6 +8,7 @@ import { hideSnackbar, useOverlayStore } from '../../store/overlayStore';
 import { PrivacyCover } from '../lock/PrivacyCover';
 import { UpgradeSheet } from '../plans/UpgradeSheet';
 import { Snackbar } from '../primitives/Snackbar';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 /** Returns false, so that the touch goes on to its target. */
 function hideSnackbarOnTouch(): boolean {
@@ -36,6 +37,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
         </View>
         {upgradeReason && <UpgradeSheet reason={upgradeReason} />}
       </PortalProvider>
+      <DoubleTapGuard />
       <Snackbar />
       <PrivacyCover />
     </View>

@@ -21,6 +21,7 @@ export function PageCounter({ pageIndex, pageCount, onChange }: PageCounterProps
     <View style={[styles.pill, { backgroundColor: colors.overlayFill }]}>
       {hasControls && (
         <Touchable
+          isRepeatable
           accessibilityLabel="Previous page"
           disabled={pageIndex === 0}
           onPress={() => onChange(pageIndex - 1)}
@@ -34,6 +35,7 @@ export function PageCounter({ pageIndex, pageCount, onChange }: PageCounterProps
       </Text>
       {hasControls && (
         <Touchable
+          isRepeatable
           accessibilityLabel="Next page"
           disabled={pageIndex === pageCount - 1}
           onPress={() => onChange(pageIndex + 1)}

@@ -1,15 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '../../constants/layout';
+import { RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { Text } from '../primitives/Text';
-
-/** Keeps a field's error and the button below it above the keyboard. */
-const KEYBOARD_OFFSET = 2 * SIZES.control;
 
 interface ViewerNoticeProps {
   icon?: LucideIcon;
@@ -29,8 +25,7 @@ export function ViewerNotice({
   return (
     <View style={styles.container}>
       <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_OFFSET}
+        <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
@@ -43,7 +38,7 @@ export function ViewerNotice({
           </View>
           {description !== undefined && <Text color="muted">{description}</Text>}
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollView>
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import type { UnlockedVault } from '../../domain/vaults';
 import type { Platform } from '../../platform';
 import { StorageFullError } from '../../platform/storage';
 import { writePage } from '../../security/pageFiles';
+import { usePickerStore } from '../../store/pickerStore';
 import { discardPaths, getFileSize, readFileChunks, readFileRange } from '../../utils/streams';
 import { commitAndRemoveFiles } from '../commit';
 import { editDraftPages } from './draftPages';
@@ -90,6 +91,7 @@ async function encryptStagedFiles(
     rejectedFiles: [],
   };
   const newPages: Page[] = [];
+  usePickerStore.setState({ isEncrypting: true });
   try {
     for (const stagedFile of stagedFiles) {
       // The camera names its files with random IDs.
@@ -125,6 +127,7 @@ async function encryptStagedFiles(
     throw error;
   } finally {
     discardPaths(platform.files, [getStagingDirectory(id)]);
+    usePickerStore.setState({ isEncrypting: false });
   }
 }
 

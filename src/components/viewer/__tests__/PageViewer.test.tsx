@@ -36,7 +36,7 @@ async function renderViewer(files, props = {}) {
 }
 
 function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: {} });
 }
 
 function submitPassword(password) {
