@@ -1,5 +1,7 @@
 import './installBrowserGlobals';
 
+import { enableScreens } from 'react-native-screens';
+
 import { QrScanner } from '../../src/native/QrScanner';
 import type { Platform } from '../../src/platform';
 import { registerApp } from '../../src/registerApp';
@@ -56,6 +58,8 @@ async function startPreview(): Promise<void> {
 
   await loadRequestedSample(install, platform);
   applyTextScale();
+  // Detaches inactive tabs, as a phone does by default.
+  enableScreens();
   registerApp(platform);
   mountControls(install);
 }

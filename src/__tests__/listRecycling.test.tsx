@@ -9,7 +9,7 @@ jest.useFakeTimers();
 function createRow(rowId: string) {
   return (
     <SwipeToDelete rowId={rowId} accessibilityLabel={`Delete ${rowId}`} onDelete={jest.fn()}>
-      <Text>{rowId}</Text>
+      {() => <Text>{rowId}</Text>}
     </SwipeToDelete>
   );
 }

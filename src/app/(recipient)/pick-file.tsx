@@ -54,19 +54,17 @@ export default function PickFileScreen(): ReactNode {
   if (!card) return <Redirect href="/scan" />;
 
   const { kitId } = card;
+  // Large text would push the status out of sight, so it comes first, and each one scrolls to the top.
   return (
     <Screen header={<RecipientHeader />} footer={<FileActions isKeyTyped={kitId === null} />}>
-      <ScrollContent>
+      <ScrollContent key={status}>
+        {isLargeText && <OpeningStatus />}
         <StepHeading
           stepIndex={1}
           stepCount={2}
           stepName="The file"
           title="Now choose the kit file"
-          description={
-            isLargeText && status !== 'idle'
-              ? undefined
-              : 'Its name ends in .afterme. The card may say where it is kept, such as a USB drive or a cloud drive.'
-          }
+          description="Its name ends in .afterme. The card may say where it is kept, such as a USB drive or a cloud drive."
         />
         <RowGroup>
           <ListRow
@@ -76,7 +74,7 @@ export default function PickFileScreen(): ReactNode {
             leading={<StatusIcon status="done" />}
           />
         </RowGroup>
-        <OpeningStatus />
+        {!isLargeText && <OpeningStatus />}
         {status === 'idle' && (
           <Notice
             tone="primary"

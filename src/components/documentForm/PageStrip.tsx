@@ -7,14 +7,12 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/layout';
 import { useTheme } from '../../contexts/ThemeContext';
 import { countPdfs, type Page } from '../../domain/pages';
-import { useFontScale } from '../../hooks/useLayout';
+import { useIsLargeText } from '../../hooks/useLayout';
 import { useVaultSnapshot } from '../../hooks/useVaultQueries';
 import { readThumbnailUri } from '../../services/documents/readDocuments';
 import { describeFiles } from '../documents/DocumentRow';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-
-const SUMMARY_WIDTH = 120;
 
 function PageThumbnail({ page }: { page: Page }): ReactNode {
   const { colors } = useTheme();
@@ -43,9 +41,9 @@ interface PageStripProps {
 
 export function PageStrip({ pages, onSelect }: PageStripProps): ReactNode {
   const { colors } = useTheme();
-  const summaryWidth = SUMMARY_WIDTH * useFontScale();
+  const isLargeText = useIsLargeText();
   const summary = (
-    <View style={[styles.summary, { width: summaryWidth }]}>
+    <View style={!isLargeText && styles.summary}>
       <Text variant="caption" color="muted">
         {describeFiles(pages.length, countPdfs(pages))}
       </Text>
@@ -55,31 +53,34 @@ export function PageStrip({ pages, onSelect }: PageStripProps): ReactNode {
     </View>
   );
   return (
-    <FlatList
-      horizontal
-      data={pages}
-      initialNumToRender={5}
-      windowSize={2}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      ListFooterComponent={summary}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-      renderItem={({ item: page, index }) => (
-        <Touchable
-          accessibilityLabel={`Page ${index + 1} of ${pages.length}`}
-          onPress={() => onSelect(page)}
-          style={[styles.page, { backgroundColor: colors.card, borderColor: colors.border }]}
-        >
-          <PageThumbnail page={page} />
-          <View style={[styles.number, { backgroundColor: colors.text }]}>
-            <Text variant="badge" color="background">
-              {index + 1}
-            </Text>
-          </View>
-        </Touchable>
-      )}
-    />
+    <>
+      <FlatList
+        horizontal
+        data={pages}
+        initialNumToRender={5}
+        windowSize={2}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        ListFooterComponent={isLargeText ? null : summary}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+        renderItem={({ item: page, index }) => (
+          <Touchable
+            accessibilityLabel={`Page ${index + 1} of ${pages.length}`}
+            onPress={() => onSelect(page)}
+            style={[styles.page, { backgroundColor: colors.card, borderColor: colors.border }]}
+          >
+            <PageThumbnail page={page} />
+            <View style={[styles.number, { backgroundColor: colors.text }]}>
+              <Text variant="badge" color="background">
+                {index + 1}
+              </Text>
+            </View>
+          </Touchable>
+        )}
+      />
+      {isLargeText && summary}
+    </>
   );
 }
 
@@ -106,5 +107,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADII.capsule,
   },
-  summary: { flex: 1, justifyContent: 'center' },
+  summary: { flex: 1, width: 120, justifyContent: 'center' },
 });

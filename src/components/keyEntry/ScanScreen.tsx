@@ -13,6 +13,8 @@ interface ScanScreenProps extends CodeScannerProps {
 }
 
 export function ScanScreen({ header, onScan, onTypeKey, children }: ScanScreenProps): ReactNode {
+  // A large heading would push the camera out of sight.
+  const isLargeText = useIsLargeText();
   return (
     <Screen
       header={header}
@@ -26,8 +28,9 @@ export function ScanScreen({ header, onScan, onTypeKey, children }: ScanScreenPr
       }
     >
       <ScrollContent bottomClearance={0}>
-        {children}
+        {!isLargeText && children}
         <CodeScanner onScan={onScan} />
+        {isLargeText && children}
       </ScrollContent>
     </Screen>
   );
