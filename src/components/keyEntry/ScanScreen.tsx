@@ -1,6 +1,7 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactNode } from 'react';
 
+import { useIsLargeText } from '../../hooks/useLayout';
 import { Button } from '../primitives/Button';
 import { Screen, ScrollContent } from '../primitives/Screen';
 import { CodeScanner, type CodeScannerProps } from './CodeScanner';
