@@ -1,13 +1,18 @@
 // The controls are plain DOM beside the app's root, so that they share nothing with its screens.
 
 const PAGE_CSS = `
-  body { overflow: auto !important; background: #d5dae2; scrollbar-width: none }
+  body { background: #d5dae2 }
   #root svg { flex-shrink: 0 }
   #root textarea { field-sizing: content }
   #controls { display: grid; gap: 8px; align-content: start; padding: 16px; font: 14px system-ui; color: #0b1220 }
   #controls h2 { margin: 8px 0 0; font-size: 14px }
   #controls label { display: flex; justify-content: space-between; align-items: center; gap: 12px }
   #controls :is(button, select) { padding: 5px; font: inherit }
+  @media (max-width: 759px) {
+    #controls { position: fixed; inset: 0; z-index: 1; overflow: auto; background: inherit }
+    #controls:not(:hover) { clip-path: inset(46% calc(100% - 5px) 46% 0 round 0 5px 5px 0) }
+    #controls:hover { right: 25% }
+  }
   @media (min-width: 760px) {
     body { display: flex; justify-content: center; align-items: center; gap: 24px }
     #root { flex: none !important; width: 390px; max-height: 844px; border-radius: 24px; overflow: hidden }

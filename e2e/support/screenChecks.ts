@@ -95,6 +95,7 @@ export function testScreens(
           await app.page.evaluate(waitUntilStable);
           if (SCREENSHOT_DIRECTORY)
             await app.screen.screenshot({
+              style: '#controls { display: none !important }',
               path: `${SCREENSHOT_DIRECTORY}/${displayName}/${name}.png`,
             });
           const problems = [
