@@ -31,6 +31,8 @@ const phoneProjects = ['ios', 'android'].map((platform) => ({
 module.exports = {
   // With an empty cache, a worker's first screen test also transforms the whole app.
   testTimeout: 180_000,
+  // Jest warns when a worker takes over 500 ms to exit, as one with a large heap does.
+  workerIdleMemoryLimit: '400MB',
   maxWorkers: Math.min(availableParallelism(), 4),
   projects: [nodeProject, ...phoneProjects],
 };
